@@ -1,0 +1,61 @@
+import path from 'node:path';
+import { z } from 'zod';
+
+export interface Config {
+  host: string;
+  port: number;
+  /** The origin that mails and shared links point to, without a trailing slash. */
+  publicUrl: string;
+  /** The prefix of the links that open the app. */
+  appLinkBaseUrl: string;
+  corsOrigins: string[];
+  /** Express's "trust proxy" setting: a hop count, or a list of addresses or subnet names. */
+  trustProxy: number | string;
+  dataDirectory: string;
+  smtpUrl: string;
+  mailFrom: string;
+  operatorName: string;
+  operatorEmail: string;
+  rateLimitMultiplier: number;
+}
+
+export function isLoopbackUrl(url: string): boolean {
+  return ['localhost', '127.0.0.1', '[::1]'].includes(new URL(url).hostname);
+}
+
+const environmentSchema = z.object({
+  PUBLIC_URL: z
+    .url({ protocol: /^https?$/, abort: true })
+    .refine((url) => url.startsWith('https:') || isLoopbackUrl(url), {
+      error: 'must use https unless its host is a loopback address',
+    }),
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  MAIL_FROM: z.string().min(1),
+  OPERATOR_NAME: z.string().min(1),
+  OPERATOR_EMAIL: z.email(),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  DATA_DIRECTORY: z.string().default('data'),
+  TRUST_PROXY: z.union([z.coerce.number().int().min(0), z.string()]).default(0),
+  RATE_LIMIT_MULTIPLIER: z.coerce.number().positive().default(1),
+});
+
+/** Throws an error that names each missing or invalid variable of environment. */
+export function parseConfig(environment: NodeJS.ProcessEnv): Config {
+  const { data, error } = environmentSchema.safeParse(environment);
+  if (error) throw new Error(`Invalid environment:\n${z.prettifyError(error)}`);
+  return {
+    host: data.HOST,
+    port: data.PORT,
+    publicUrl: data.PUBLIC_URL.replace(/\/+$/, ''),
+    appLinkBaseUrl: 'palier://',
+    corsOrigins: [],
+    trustProxy: data.TRUST_PROXY,
+    dataDirectory: path.resolve(data.DATA_DIRECTORY),
+    smtpUrl: data.SMTP_URL,
+    mailFrom: data.MAIL_FROM,
+    operatorName: data.OPERATOR_NAME,
+    operatorEmail: data.OPERATOR_EMAIL,
+    rateLimitMultiplier: data.RATE_LIMIT_MULTIPLIER,
+  };
+}

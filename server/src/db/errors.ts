@@ -1,0 +1,11 @@
+function hasErrorCode(error: unknown, pattern: RegExp): boolean {
+  return error instanceof Error && 'code' in error && pattern.test(String(error.code));
+}
+
+export function isRowPolicyViolation(error: unknown): boolean {
+  return hasErrorCode(error, /^SQLITE_CONSTRAINT_TRIGGER$/);
+}
+
+export function isUniqueViolation(error: unknown): boolean {
+  return hasErrorCode(error, /^SQLITE_CONSTRAINT_(UNIQUE|PRIMARYKEY)$/);
+}

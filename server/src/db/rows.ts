@@ -1,0 +1,153 @@
+/** Row types. Timestamps are ISO 8601 strings in UTC; boolean columns hold 0 or 1. */
+
+export type Role = 'resident' | 'admin';
+export type MembershipStatus = 'pending' | 'approved' | 'rejected' | 'removed' | 'left';
+
+export interface UserRow {
+  id: string;
+  email: string | null;
+  display_name: string | null;
+  apartment_label: string | null;
+  bio: string | null;
+  avatar_path: string | null;
+  show_email: number;
+  created_at: string;
+  deletion_requested_at: string | null;
+}
+
+export interface SignInLinkRow {
+  token_hash: string;
+  email: string;
+  code_hash: string;
+  created_at: string;
+  consumed_at: string | null;
+}
+
+export interface SessionRow {
+  id: string;
+  user_id: string;
+  token_hash: string;
+  created_at: string;
+  last_used_at: string;
+}
+
+export interface BuildingRow {
+  id: string;
+  name: string;
+  address_line: string;
+  invite_code: string | null;
+  created_by: string;
+  created_at: string;
+  archived_at: string | null;
+}
+
+export interface VisibleBuildingRow extends Pick<
+  BuildingRow,
+  'id' | 'name' | 'invite_code' | 'archived_at'
+> {
+  address_line: string | null;
+}
+
+export interface MembershipRow {
+  id: string;
+  building_id: string;
+  user_id: string;
+  apartment_label: string;
+  search_name: string;
+  search_apartment: string;
+  role: Role;
+  status: MembershipStatus;
+  requested_at: string;
+  decided_at: string | null;
+  decided_by: string | null;
+  /** 1 until the user creates another membership. */
+  is_latest: number;
+}
+
+export interface ResidentRow extends Pick<
+  MembershipRow,
+  'user_id' | 'role' | 'apartment_label' | 'search_name' | 'search_apartment'
+> {
+  membership_id: string;
+  display_name: string;
+  bio: string | null;
+  avatar_path: string | null;
+  email: string | null;
+}
+
+export interface JoinRequestRow extends Pick<
+  MembershipRow,
+  'id' | 'user_id' | 'apartment_label' | 'requested_at'
+> {
+  display_name: string;
+  avatar_path: string | null;
+  email: string;
+  previous_status: 'rejected' | 'removed' | null;
+}
+
+export interface PostRow {
+  sequence: number;
+  id: string;
+  building_id: string;
+  author_id: string;
+  text: string;
+  created_at: string;
+  edited_at: string | null;
+  deleted_at: string | null;
+}
+
+export interface ConversationRow {
+  id: string;
+  building_id: string;
+  member_a: string;
+  member_b: string;
+  last_sequence: number;
+  last_message_at: string | null;
+}
+
+export interface VisibleConversationRow extends ConversationRow {
+  neighbor_id: string;
+}
+
+export interface ConversationSummaryRow extends VisibleConversationRow {
+  read_sequence: number;
+  neighbor_read_sequence: number;
+  last_message_id: string | null;
+  unread_count: number;
+}
+
+export interface MessageRow {
+  id: string;
+  conversation_id: string;
+  sequence: number;
+  sender_id: string;
+  text: string | null;
+  created_at: string;
+  deleted_at: string | null;
+}
+
+export interface Tables {
+  users: UserRow;
+  sign_in_links: SignInLinkRow;
+  sign_in_failures: { email: string; created_at: string };
+  sessions: SessionRow;
+  buildings: BuildingRow;
+  memberships: MembershipRow;
+  posts: PostRow;
+  conversations: ConversationRow;
+  messages: MessageRow;
+  read_marks: { conversation_id: string; user_id: string; sequence: number; last_read_at: string };
+}
+
+/** Views whose columns differ from the table of the same name, or that have no table. */
+interface DerivedViews {
+  sessions: Omit<SessionRow, 'token_hash'>;
+  buildings: VisibleBuildingRow;
+  residents: ResidentRow;
+  former_residents: { user_id: string; is_deleted: number };
+  join_requests: JoinRequestRow;
+  conversations: VisibleConversationRow;
+  conversation_summaries: ConversationSummaryRow;
+}
+
+export interface Views extends Omit<Tables, keyof DerivedViews>, DerivedViews {}

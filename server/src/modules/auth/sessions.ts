@@ -1,0 +1,74 @@
+import { randomUUID } from 'node:crypto';
+import { getTimestamp, HOUR_MS, type Clock } from '../../clock.js';
+import type { Context } from '../../context.js';
+import type { Role } from '../../db/rows.js';
+import type { SystemTransaction } from '../../db/transaction.js';
+import { ApiError } from '../../errors.js';
+import { RETENTION_MS } from '../../retention.js';
+import { generateToken, hashToken } from './tokens.js';
+
+/** last_used_at is written at most this often, so that most requests need no commit. */
+const LAST_USE_RESOLUTION_MS = HOUR_MS;
+
+/** The signed-in caller. buildingId and role are null without an approved membership. */
+export interface Actor {
+  userId: string;
+  sessionId: string;
+  buildingId: string | null;
+  role: Role | null;
+}
+
+/** Returns the session token. Only its hash is stored. */
+export async function createSession(
+  system: SystemTransaction,
+  clock: Clock,
+  userId: string,
+): Promise<string> {
+  const token = generateToken();
+  const now = getTimestamp(clock);
+  await system.insert('sessions', {
+    id: randomUUID(),
+    user_id: userId,
+    token_hash: hashToken(token),
+    created_at: now,
+    last_used_at: now,
+  });
+  return token;
+}
+
+export async function authenticate(
+  { db, clock }: Context,
+  token: string | undefined,
+): Promise<Actor> {
+  if (!token) throw new ApiError('unauthenticated', 'The session token is missing');
+  return db.runAsSystem(async (system) => {
+    const session = await system
+      .table('sessions')
+      .where({ token_hash: hashToken(token) })
+      .first();
+    if (!session || session.last_used_at <= getTimestamp(clock, -RETENTION_MS.idleSession)) {
+      throw new ApiError('unauthenticated', 'The session token is unknown or expired');
+    }
+    if (session.last_used_at < getTimestamp(clock, -LAST_USE_RESOLUTION_MS)) {
+      await system.update('sessions', { id: session.id }, { last_used_at: getTimestamp(clock) });
+    }
+    const membership = await system
+      .table('memberships')
+      .where({ user_id: session.user_id, status: 'approved' })
+      .first();
+    return {
+      userId: session.user_id,
+      sessionId: session.id,
+      buildingId: membership?.building_id ?? null,
+      role: membership?.role ?? null,
+    };
+  });
+}
+
+export async function deleteSession(
+  { db, realtime }: Context,
+  { userId, sessionId }: Actor,
+): Promise<void> {
+  await db.runAsUser(userId, (trx) => trx.delete('sessions', { id: sessionId }));
+  realtime.disconnectSessions(userId, [sessionId]);
+}

@@ -1,0 +1,18 @@
+import { randomInt } from 'node:crypto';
+import { z } from 'zod';
+
+const INVITE_CODE_LENGTH = 8;
+/** Omits 0, O, 1, I and L, which are easily confused. */
+const INVITE_CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
+
+export const inviteCodeSchema = z
+  .string()
+  .overwrite((code) => code.replace(/[\s\p{Dash}]/gu, '').toUpperCase())
+  .length(INVITE_CODE_LENGTH, `must have ${INVITE_CODE_LENGTH} letters or digits`)
+  .meta({ description: 'Letter case, spaces and dashes are ignored.' });
+
+export function generateInviteCode(): string {
+  return Array.from({ length: INVITE_CODE_LENGTH }, () =>
+    INVITE_CODE_ALPHABET.charAt(randomInt(INVITE_CODE_ALPHABET.length)),
+  ).join('');
+}

@@ -1,0 +1,32 @@
+import { getTimestamp } from '../../clock.js';
+import type { Context } from '../../context.js';
+import type { ResidentActor } from '../auth/access.js';
+import { listResidentIds } from '../directory/residents.js';
+import { readPost } from './assemble.js';
+import type { Post, PostRequest } from './schemas.js';
+
+/** Publishes a post. A retry with the same request.id returns the stored post. */
+export async function publishPost(
+  context: Context,
+  { userId, buildingId }: ResidentActor,
+  request: PostRequest,
+): Promise<Post> {
+  const { db, clock, realtime, rateLimiter } = context;
+  await rateLimiter.consume('postPerUser', userId);
+
+  const { post, recipientIds } = await db.runAsUser(userId, async (trx) => {
+    const storedRow = await trx.from('posts').where({ id: request.id, author_id: userId }).first();
+    if (storedRow) return { post: await readPost(trx, request.id), recipientIds: [] };
+
+    await trx.insert('posts', {
+      id: request.id,
+      building_id: buildingId,
+      author_id: userId,
+      text: request.text,
+      created_at: getTimestamp(clock),
+    });
+    return { post: await readPost(trx, request.id), recipientIds: await listResidentIds(trx) };
+  });
+  realtime.emit(recipientIds, 'post:new', post);
+  return post;
+}

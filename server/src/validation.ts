@@ -1,0 +1,34 @@
+import { z } from 'zod';
+import { ApiError } from './errors.js';
+
+export const idSchema = z.uuid().toLowerCase();
+export const idParamsSchema = z.object({ id: idSchema });
+export const userIdSchema = z.object({ userId: idSchema });
+export const timestampSchema = z.iso.datetime();
+
+function normalizeText(text: string): string {
+  return text.toWellFormed().replaceAll('\0', '').normalize().trim();
+}
+
+/** Trimmed, NFC-normalized text. minLength and maxLength count Unicode code points. */
+export function createTextSchema(minLength: number, maxLength: number) {
+  return z.string().overwrite(normalizeText).min(minLength).max(maxLength);
+}
+
+/** Like createTextSchema, with each run of whitespace, line breaks included, as one space. */
+export function createLineSchema(minLength: number, maxLength: number) {
+  const normalizeLine = (text: string) => normalizeText(text).replace(/\s+/g, ' ');
+  return z.string().overwrite(normalizeLine).min(minLength).max(maxLength);
+}
+
+/** Returns the parsed input, or throws invalid_request for its first invalid field. */
+export function parseInput<Output>(schema: z.ZodType<Output>, input: unknown): Output {
+  const result = schema.safeParse(input);
+  if (result.success) return result.data;
+  const [issue] = result.error.issues;
+  throw createFieldError(issue?.path.join('.') || 'body', issue?.message ?? 'is invalid');
+}
+
+export function createFieldError(field: string, reason: string): ApiError {
+  return new ApiError('invalid_request', `${field}: ${reason}`, { field });
+}

@@ -1,0 +1,48 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import supertest from 'supertest';
+import { onTestFinished } from 'vitest';
+import { parseConfig } from '../../src/config.js';
+import { openDatabase } from '../../src/db/database.js';
+import { createLogger } from '../../src/logger.js';
+import { createRealtime } from '../../src/realtime/realtime.js';
+import { createServer } from '../../src/server.js';
+import { createFakeClock, createFakeMailer } from './fakes.js';
+
+export const TEST_ENVIRONMENT = {
+  PUBLIC_URL: 'https://palier.example',
+  SMTP_URL: 'smtp://127.0.0.1:2525',
+  MAIL_FROM: 'Palier <no-reply@palier.example>',
+  OPERATOR_NAME: 'Test Operator',
+  OPERATOR_EMAIL: 'operator@palier.example',
+  PORT: '0',
+};
+
+/** Creates a directory that is deleted when the current test ends. */
+export async function createTemporaryDirectory() {
+  const directory = await mkdtemp(path.join(tmpdir(), 'palier-test-'));
+  onTestFinished(() => rm(directory, { recursive: true, force: true }));
+  return directory;
+}
+
+/** Starts a server on an empty SQLite file, and stops it when the current test ends. */
+export async function startTestServer(environment: NodeJS.ProcessEnv = {}) {
+  const config = parseConfig({
+    ...TEST_ENVIRONMENT,
+    DATA_DIRECTORY: await createTemporaryDirectory(),
+    ...environment,
+  });
+  const clock = createFakeClock();
+  const mailer = createFakeMailer();
+  const logLines: string[] = [];
+  const logger = createLogger('info', { write: (line) => logLines.push(line) });
+  const db = await openDatabase(config.dataDirectory);
+  const realtime = createRealtime();
+  const server = createServer({ config, db, realtime, mailer, clock, logger });
+  const url = `http://127.0.0.1:${await server.listen()}`;
+  onTestFinished(() => server.close());
+  return { url, api: supertest(url), context: server.context, config, db, clock, mailer, logLines };
+}
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
