@@ -1,0 +1,137 @@
+import type { DemoTime } from '../clock.js';
+import type { ResidentUsername } from './people.js';
+
+interface DemoPost {
+  author: ResidentUsername;
+  time: DemoTime;
+  text: string;
+}
+
+/** Oldest first: the feed is sorted by insertion order. */
+export const POSTS: DemoPost[] = [
+  {
+    author: 'camille',
+    time: { daysAgo: 35, localTime: '18:40' },
+    text: 'Welcome, everyone! All 24 of us are here now. Use the feed for building news, invitations and small favors, and we can finally retire the notes taped in the elevator.',
+  },
+  {
+    author: 'henri',
+    time: { daysAgo: 34, localTime: '09:15' },
+    text: 'My granddaughter installed this for me. Good morning to all from the first floor.',
+  },
+  {
+    author: 'priya',
+    time: { daysAgo: 32, localTime: '17:05' },
+    text: 'The twins turn six on Saturday. Expect some noise from 15:00 to 18:00, and leftover cake after that.',
+  },
+  {
+    author: 'karim',
+    time: { daysAgo: 30, localTime: '12:30' },
+    text: 'I’m clearing out the bike room next month. Please tie a label with your apartment number to your bike.',
+  },
+  {
+    author: 'amara',
+    time: { daysAgo: 28, localTime: '16:20' },
+    text: 'Can anyone recommend a dentist nearby who takes new patients?',
+  },
+  {
+    author: 'camille',
+    time: { daysAgo: 26, localTime: '20:10' },
+    text: 'Notes from the residents’ meeting:\n\n• The stairwell will be repainted in the spring.\n• We are getting two quotes for a new intercom.\n• The courtyard planters were approved.\n• Strollers can stay under the stairs, as long as the cellar door opens fully.\n\nThe full minutes are on the board in the hall. Thank you to the 17 of you who came!',
+  },
+  {
+    author: 'soren',
+    time: { daysAgo: 24, localTime: '10:45' },
+    text: 'Free to a good home: a pine bookcase, 80 × 200 cm. I can help carry it.',
+  },
+  {
+    author: 'lucja',
+    time: { daysAgo: 22, localTime: '21:05' },
+    text: 'Pixel has slipped out again. Gray, round, very sure of himself. Has anyone seen him?',
+  },
+  {
+    author: 'lucja',
+    time: { daysAgo: 22, localTime: '21:50' },
+    text: 'Found, asleep in Marcel’s laundry basket. Thank you all 🐈',
+  },
+  {
+    author: 'linh',
+    time: { daysAgo: 20, localTime: '13:25' },
+    text: 'My exams are over, so I’m free for babysitting on weekday evenings. Send me a message.',
+  },
+  {
+    author: 'paolo',
+    time: { daysAgo: 18, localTime: '08:10' },
+    text: 'The elevator is stuck on the 4th floor, with nobody inside. I called the company and they’re coming before noon.',
+  },
+  {
+    author: 'paolo',
+    time: { daysAgo: 18, localTime: '11:35' },
+    text: 'The elevator is running again.',
+  },
+  {
+    author: 'sofia',
+    time: { daysAgo: 16, localTime: '19:00' },
+    text: 'My students are giving a small concert at the town hall on Sunday at 16:00. It’s free, and neighbors are very welcome.',
+  },
+  {
+    author: 'nadia',
+    time: { daysAgo: 14, localTime: '07:55' },
+    text: 'A friendly reminder to flatten your boxes. The yellow bin was full two days after collection.',
+  },
+  {
+    author: 'marcel',
+    time: { daysAgo: 13, localTime: '15:10' },
+    text: 'Would anyone like a game of chess on Thursday afternoons? Beginners welcome. I make good coffee.',
+  },
+  {
+    author: 'maeve',
+    time: { daysAgo: 11, localTime: '18:25' },
+    text: 'We’re having the kitchen redone next week. The drilling should be limited to two mornings. Sorry in advance!',
+  },
+  {
+    author: 'rafael',
+    time: { daysAgo: 9, localTime: '20:30' },
+    text: 'My parking space is empty for the next three weeks. Let me know if you have visitors who could use it.',
+  },
+  {
+    author: 'zeynep',
+    time: { daysAgo: 8, localTime: '12:05' },
+    text: 'Three shares are left in the weekly vegetable basket. The farm delivers to our hall on Wednesdays, €12 a basket.',
+  },
+  {
+    author: 'genevieve',
+    time: { daysAgo: 6, localTime: '10:20' },
+    text: 'A big thank-you to whoever carried my shopping to my door yesterday. I didn’t catch your name.',
+  },
+  {
+    author: 'victor',
+    time: { daysAgo: 5, localTime: '22:15' },
+    text: 'The front door doesn’t always latch in this weather. Please give it a push behind you.',
+  },
+  {
+    author: 'chloe',
+    time: { daysAgo: 4, localTime: '17:45' },
+    text: 'Does anyone have a raclette set we could borrow for Friday evening?',
+  },
+  {
+    author: 'camille',
+    time: { daysAgo: 2, localTime: '08:50' },
+    text: 'Found a set of keys by the letterboxes this morning. Ring at 2A if they’re yours.',
+  },
+  {
+    author: 'camille',
+    time: { daysAgo: 1, localTime: '09:30' },
+    text: 'Water off on Tuesday, 9:00 to 12:00. The plumber is replacing the main valve, so fill a bottle or two the night before.',
+  },
+  {
+    author: 'jonas',
+    time: { minutesAgo: 180 },
+    text: 'Drinks in the courtyard on Saturday at 18:30! Bring a glass and something to share. If it rains we move to the entrance hall.',
+  },
+  {
+    author: 'elodie',
+    time: { minutesAgo: 25 },
+    text: 'The planters are in. Take any herbs you like, and water them if they look sad.',
+  },
+];

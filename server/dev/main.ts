@@ -1,0 +1,38 @@
+import { once } from 'es-toolkit';
+import { systemClock } from '../src/clock.js';
+import { openDatabase } from '../src/db/database.js';
+import { createLogger } from '../src/logger.js';
+import { createSmtpMailer } from '../src/mail/mailer.js';
+import { createRealtime } from '../src/realtime/realtime.js';
+import { createServer } from '../src/server.js';
+import { createDevConfig } from './config.js';
+import { seedDemoDataOnce } from './demo/seed.js';
+import { startInbox } from './inbox/inbox.js';
+import { parseDevSettings } from './settings.js';
+import { printBanner, printMail } from './terminal.js';
+
+const settings = parseDevSettings(process.env);
+const inbox = await startInbox(settings, printMail);
+const config = createDevConfig(settings, inbox.smtpUrl);
+const logger = createLogger('warn');
+
+await seedDemoDataOnce(config, logger);
+
+const server = createServer({
+  config,
+  logger,
+  db: await openDatabase(config.dataDirectory),
+  realtime: createRealtime(),
+  mailer: createSmtpMailer(config),
+  clock: systemClock,
+});
+await server.listen();
+
+// One Ctrl-C can deliver two signals: the terminal's, and the one that a parent process forwards.
+const stopServers = once(async () => {
+  await server.close();
+  await inbox.close();
+});
+for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void stopServers());
+
+await printBanner(settings);
