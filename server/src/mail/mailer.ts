@@ -18,7 +18,7 @@ export function createSmtpMailer({ smtpUrl, mailFrom }: Config): Mailer {
   const transport = createTransport({
     url: smtpUrl,
     requireTLS: !isLoopbackUrl(smtpUrl),
-    // A relay on this machine usually offers STARTTLS with a self-signed certificate.
+    // A loopback relay usually offers STARTTLS with a self-signed certificate.
     ignoreTLS: isLoopbackUrl(smtpUrl),
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import supertest from 'supertest';
+import type { MembershipRow } from '../../src/db/rows.js';
 import { startTestServer, type TestServer } from './test-server.js';
 
 /** Requests a sign-in mail, and returns the token and the code that it holds. */
@@ -86,4 +87,24 @@ export async function createTestPost(author: TestUser, fields = {}) {
 export async function createTestConversation(user: TestUser, neighbor: TestUser) {
   const { body } = await user.api.post('/conversations').send({ userId: neighbor.id }).expect(200);
   return body.id as string;
+}
+
+/** Writes a membership row directly, with no rule check and no event. */
+export async function updateMembershipRow(
+  server: TestServer,
+  membershipId: string,
+  changes: Partial<MembershipRow>,
+) {
+  await server.db.runAsSystem((system) =>
+    system.update('memberships', { id: membershipId }, changes),
+  );
+}
+
+export async function leaveBuilding(user: TestUser) {
+  await user.api.delete('/me/membership').expect(204);
+}
+
+export async function getMe(user: TestUser) {
+  const { body } = await user.api.get('/me').expect(200);
+  return body;
 }
