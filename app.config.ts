@@ -1,0 +1,31 @@
+import type { ExpoConfig } from 'expo/config';
+
+const BRAND_COLOR = '#7145F0';
+
+const config: ExpoConfig = {
+  name: 'Palier',
+  slug: 'palier',
+  scheme: 'palier',
+  version: '0.1.0',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: 'org.palier.app' },
+  android: {
+    package: 'org.palier.app',
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_COLOR },
+  },
+  plugins: [
+    'expo-router',
+    'expo-font',
+    'expo-localization',
+    'expo-secure-store',
+    [
+      'expo-splash-screen',
+      { image: './assets/adaptive-icon.png', imageWidth: 280, backgroundColor: BRAND_COLOR },
+    ],
+  ],
+};
+
+export default config;

@@ -1,0 +1,18 @@
+const path = require('node:path');
+const { getConfig } = require('expo/config');
+
+const { name, slug, scheme, version, orientation, userInterfaceStyle } = getConfig(
+  path.join(__dirname, '../..'),
+  { skipPlugins: true },
+).exp;
+
+module.exports = {
+  name,
+  slug,
+  scheme,
+  version,
+  orientation,
+  userInterfaceStyle,
+  platforms: ['ios', 'android', 'web'],
+  web: { output: 'single', favicon: '../../assets/icon.png' },
+};

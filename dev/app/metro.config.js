@@ -1,0 +1,12 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const rootDirectory = path.join(__dirname, '../..');
+const config = { ...getDefaultConfig(__dirname), watchFolders: [rootDirectory] };
+
+module.exports = withNativeWind(config, {
+  input: path.join(rootDirectory, 'global.css'),
+  inlineRem: 16,
+  disableTypeScriptGeneration: true,
+});

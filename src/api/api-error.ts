@@ -1,0 +1,22 @@
+import type { ErrorCode, ErrorResponse } from './schema';
+
+/** network_error means that no answer of the server arrived. */
+export type ClientErrorCode = ErrorCode | 'network_error';
+
+export class ApiError extends Error {
+  constructor(
+    readonly code: ClientErrorCode,
+    readonly details: Partial<ErrorResponse['error']> = {},
+  ) {
+    super(details.message ?? code);
+  }
+}
+
+export function hasErrorCode(error: unknown, ...codes: ClientErrorCode[]): error is ApiError {
+  return error instanceof ApiError && codes.includes(error.code);
+}
+
+/** Tells whether the same request can succeed later without any change. */
+export function isTransientError(error: unknown): boolean {
+  return hasErrorCode(error, 'network_error', 'internal_error', 'rate_limited');
+}

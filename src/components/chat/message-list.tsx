@@ -1,0 +1,69 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type NativeScrollEvent } from 'react-native';
+import { IconButton } from '@/components/ui/icon-button';
+import { loadNextPage, PagingStatus } from '@/components/ui/paging-status';
+import type { ChatRow } from '@/utils/chat-rows';
+import { MessageRow } from './message-row';
+
+const SCROLL_ANCHORING = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: 0.3,
+  animateAutoScrollToBottom: false,
+};
+
+function isFarFromEnd({
+  contentOffset,
+  contentSize,
+  layoutMeasurement,
+}: NativeScrollEvent): boolean {
+  const distanceToEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
+  return distanceToEnd > layoutMeasurement.height * SCROLL_ANCHORING.autoscrollToBottomThreshold;
+}
+
+interface MessageListProps {
+  rows: ChatRow[];
+  query: UseInfiniteQueryResult;
+  neighborName: string;
+}
+
+export function MessageList({ rows, query, neighborName }: MessageListProps) {
+  const { t } = useTranslation();
+  const listRef = useRef<FlashListRef<ChatRow>>(null);
+  const [isScrolledUp, setIsScrolledUp] = useState(false);
+
+  const lastRow = rows.at(-1);
+  const sendingMessageId = lastRow?.status === 'sending' ? lastRow.id : null;
+  useEffect(() => {
+    if (sendingMessageId) listRef.current?.scrollToEnd({ animated: false });
+  }, [sendingMessageId]);
+
+  return (
+    <View className="flex-1">
+      <FlashList
+        ref={listRef}
+        data={rows}
+        keyExtractor={(row) => row.id}
+        renderItem={({ item }) => <MessageRow row={item} neighborName={neighborName} />}
+        ListHeaderComponent={<PagingStatus query={query} />}
+        ListFooterComponent={<View className="h-3" />}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        keyboardDismissMode="interactive"
+        keyboardShouldPersistTaps="handled"
+        onStartReached={() => void loadNextPage(query)}
+        onStartReachedThreshold={0.5}
+        onScroll={({ nativeEvent }) => setIsScrolledUp(isFarFromEnd(nativeEvent))}
+      />
+      {isScrolledUp && (
+        <IconButton
+          icon="chevron-down"
+          label={t('chat.jumpToLatest')}
+          className="absolute bottom-3 right-4 border border-outline"
+          onPress={() => void listRef.current?.scrollToEnd({ animated: false })}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,88 @@
+import { isEqual } from 'es-toolkit';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { ErrorText } from '@/components/ui/error-text';
+import { Text } from '@/components/ui/text';
+import { useNow } from '@/hooks/use-now';
+import { retryMessage } from '@/realtime/message-queue';
+import { removeQueuedMessage } from '@/state/message-queue-store';
+import type { ChatRow } from '@/utils/chat-rows';
+import { formatDay } from '@/utils/dates';
+import { ChatBubble } from './chat-bubble';
+
+function DayDivider({ date }: { date: string }) {
+  const now = useNow();
+  return (
+    <Text
+      accessibilityRole="header"
+      variant="label"
+      color="foreground-tertiary"
+      className="pb-3 pt-2 text-center"
+    >
+      {formatDay(date, now)}
+    </Text>
+  );
+}
+
+function UnreadDivider() {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row items-center gap-3 pb-3 pt-1">
+      <View className="h-px flex-1 bg-divider" />
+      <Text variant="badge" color="link">
+        {t('chat.unreadDivider')}
+      </Text>
+      <View className="h-px flex-1 bg-divider" />
+    </View>
+  );
+}
+
+function DeliveryStatus({ row }: { row: ChatRow }) {
+  const { t } = useTranslation();
+  if (row.errorCode) {
+    return (
+      <View className="items-end gap-1.5 py-1">
+        <ErrorText>{t(`errors.${row.errorCode}`)}</ErrorText>
+        <View className="max-w-full flex-row flex-wrap justify-end gap-2">
+          <Button
+            isCompact
+            variant="secondary"
+            label={t('common.retry')}
+            onPress={() => retryMessage(row)}
+          />
+          <Button
+            isCompact
+            variant="destructive"
+            label={t('common.discard')}
+            onPress={() => removeQueuedMessage(row.id)}
+          />
+        </View>
+      </View>
+    );
+  }
+  if (!row.isOwn || !row.isLast || row.isDeleted) return null;
+  return (
+    <Text aria-hidden variant="caption" color="foreground-tertiary" className="self-end pt-1">
+      {t(`chat.status.${row.status}`)}
+    </Text>
+  );
+}
+
+export const MessageRow = memo(function MessageRow({
+  row,
+  neighborName,
+}: {
+  row: ChatRow;
+  neighborName: string;
+}) {
+  return (
+    <View className={row.continuesPrevious ? 'px-4 pt-[3px]' : 'px-4 pt-3'}>
+      {row.startsDay && <DayDivider date={row.createdAt} />}
+      {row.startsUnread && <UnreadDivider />}
+      <ChatBubble row={row} neighborName={neighborName} />
+      <DeliveryStatus row={row} />
+    </View>
+  );
+}, isEqual);

@@ -1,0 +1,64 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { RowList } from '@/components/ui/list';
+import { QueryContent } from '@/components/ui/query-content';
+import { SearchField } from '@/components/ui/search-field';
+import { RowsSkeleton } from '@/components/ui/skeleton';
+import { useResidentsQuery } from '@/hooks/members';
+import { searchResidents } from '@/utils/people';
+import { ResidentRow } from './resident-row';
+
+interface ResidentSearchProps {
+  excludedUserId?: string;
+  /** Defaults to opening the profile. */
+  onSelect?: (userId: string) => unknown;
+}
+
+export function ResidentSearch({ excludedUserId, onSelect }: ResidentSearchProps) {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  const query = useResidentsQuery();
+  const isSearching = searchText.trim() !== '';
+
+  const noResults = (
+    <EmptyState
+      icon="search"
+      title={t('directory.noResults', { query: searchText.trim() })}
+      message={t('directory.noResultsHint')}
+    />
+  );
+  const inviteButton = (
+    <Button
+      className="mt-3"
+      variant="secondary"
+      icon="person-add-outline"
+      label={t('invite.title')}
+      onPress={() => router.navigate('/building/invite')}
+    />
+  );
+
+  return (
+    <>
+      <SearchField label={t('directory.search')} value={searchText} onChangeText={setSearchText} />
+      <QueryContent query={query} skeleton={<RowsSkeleton />}>
+        {(residents) => (
+          <RowList
+            data={searchResidents(residents, searchText).filter(
+              ({ userId }) => userId !== excludedUserId,
+            )}
+            keyExtractor={(resident) => resident.userId}
+            renderRow={(resident) => <ResidentRow resident={resident} onSelect={onSelect} />}
+            onRefresh={query.refetch}
+            ListEmptyComponent={
+              isSearching ? noResults : <EmptyState title={t('directory.empty')} />
+            }
+            ListFooterComponent={isSearching ? null : inviteButton}
+          />
+        )}
+      </QueryContent>
+    </>
+  );
+}

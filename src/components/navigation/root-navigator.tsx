@@ -1,0 +1,62 @@
+import { Stack } from 'expo-router';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useIsAdmin } from '@/hooks/me';
+import { useAppStage } from '@/hooks/use-app-stage';
+import { LaunchScreen } from './launch-screen';
+
+/** The only navigation gate. When the open route stops existing, the first listed one opens. */
+export function RootNavigator() {
+  const stage = useAppStage();
+  const isAdmin = useIsAdmin();
+  const isMotionReduced = useReducedMotion();
+  if (stage === 'loading') return <LaunchScreen />;
+
+  const isSignedIn = stage !== 'signedOut' && stage !== 'linkSent';
+  const slideUpOptions = {
+    animation: isMotionReduced ? 'none' : 'slide_from_bottom',
+    animationDuration: 250,
+  } as const;
+
+  return (
+    <Stack screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}>
+      <Stack.Protected guard={stage === 'signedOut'}>
+        <Stack.Screen name="auth/sign-in" />
+      </Stack.Protected>
+      <Stack.Protected guard={stage === 'linkSent'}>
+        <Stack.Screen name="auth/check-inbox" />
+      </Stack.Protected>
+      <Stack.Protected guard={stage === 'noProfile'}>
+        <Stack.Screen name="onboarding/profile" />
+      </Stack.Protected>
+      <Stack.Protected guard={stage === 'noBuilding'}>
+        <Stack.Screen name="join" />
+        <Stack.Screen name="building/new" />
+      </Stack.Protected>
+      <Stack.Protected guard={stage === 'pending'}>
+        <Stack.Screen name="onboarding/pending" />
+      </Stack.Protected>
+      <Stack.Protected guard={stage === 'newBuilding'}>
+        <Stack.Screen name="building/created" />
+      </Stack.Protected>
+
+      <Stack.Protected guard={stage === 'approved'}>
+        <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="posts/new" options={slideUpOptions} />
+        <Stack.Screen name="chats/[conversationId]" />
+        <Stack.Screen name="chats/new" />
+        <Stack.Screen name="residents/[userId]" />
+        <Stack.Screen name="building/invite" />
+        <Stack.Protected guard={isAdmin}>
+          <Stack.Screen name="building/members" />
+        </Stack.Protected>
+      </Stack.Protected>
+
+      <Stack.Protected guard={isSignedIn && stage !== 'noProfile'}>
+        <Stack.Screen name="account/profile" />
+      </Stack.Protected>
+      <Stack.Protected guard={!isSignedIn}>
+        <Stack.Screen name="auth/verify" />
+      </Stack.Protected>
+    </Stack>
+  );
+}

@@ -1,0 +1,44 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import type { Resident } from '@/api/schema';
+import { openChat } from '@/components/chat/open-chat';
+import { Button } from '@/components/ui/button';
+import { RowGroup } from '@/components/ui/card';
+import { ListRow } from '@/components/ui/list-row';
+import { ScrollContent } from '@/components/ui/screen';
+import { useUserId } from '@/state/session-store';
+import { openUrl } from '@/utils/links';
+import { ProfileCard } from './profile-card';
+
+export function ProfileView({ resident }: { resident: Resident }) {
+  const { t } = useTranslation();
+  const isSelf = useUserId() === resident.userId;
+  return (
+    <ScrollContent>
+      <ProfileCard resident={resident} />
+      {isSelf ? (
+        <Button
+          variant="secondary"
+          icon="create-outline"
+          label={t('profile.edit')}
+          onPress={() => router.navigate('/account/profile')}
+        />
+      ) : (
+        <Button
+          icon="chatbubble"
+          label={t('profile.message')}
+          onPress={() => openChat(resident.userId)}
+        />
+      )}
+      {resident.email !== null && (
+        <RowGroup>
+          <ListRow
+            icon="mail"
+            title={resident.email}
+            onPress={() => openUrl(`mailto:${resident.email}`)}
+          />
+        </RowGroup>
+      )}
+    </ScrollContent>
+  );
+}

@@ -1,0 +1,34 @@
+import { Text as NativeText } from 'react-native';
+import { useTheme, type ColorName } from '@/theme/theme';
+import { openUrl, splitLinks } from '@/utils/links';
+import { Text, type TextProps } from './text';
+
+interface LinkedTextProps extends TextProps {
+  text: string;
+  linkColor?: ColorName;
+}
+
+/** Renders a user's text with tappable addresses, followed by children. */
+export function LinkedText({ text, linkColor = 'link', children, ...props }: LinkedTextProps) {
+  const { colors } = useTheme();
+  return (
+    <Text {...props}>
+      {splitLinks(text).map(({ text: segmentText, url }, index) =>
+        url ? (
+          <NativeText
+            key={index}
+            accessibilityRole="link"
+            className="underline"
+            style={{ color: colors[linkColor] }}
+            onPress={() => openUrl(url)}
+          >
+            {segmentText}
+          </NativeText>
+        ) : (
+          segmentText
+        ),
+      )}
+      {children}
+    </Text>
+  );
+}

@@ -1,0 +1,54 @@
+import { compact } from 'es-toolkit';
+import { View } from 'react-native';
+import { closeSheet, showErrorToast, showSheet } from '@/state/overlay-store';
+import { Button, type ButtonProps } from './button';
+import { ListRow, type RowContentProps } from './list-row';
+
+export interface MenuItem extends RowContentProps {
+  onPress: () => unknown;
+}
+
+async function selectMenuItem(item: MenuItem): Promise<void> {
+  closeSheet();
+  try {
+    await item.onPress();
+  } catch (error) {
+    showErrorToast(error);
+  }
+}
+
+/** Shows a sheet of actions. Falsy items are omitted, so callers can write `condition && item`. */
+export function showMenu(title: string, items: (MenuItem | false | undefined)[]): void {
+  const rows = compact(items).map((item) => (
+    <ListRow key={item.title} trailing={null} {...item} onPress={() => void selectMenuItem(item)} />
+  ));
+  showSheet({ title, body: <View className="-mx-3">{rows}</View> });
+}
+
+interface Confirmation {
+  title: string;
+  /** Names the consequence. */
+  message: string;
+  confirmLabel: string;
+  variant?: ButtonProps['variant'];
+  onConfirm: () => unknown;
+}
+
+/** Asks before an action. The sheet stays open if onConfirm rejects. */
+export function showConfirmation({
+  title,
+  message,
+  confirmLabel,
+  variant = 'destructive',
+  onConfirm,
+}: Confirmation): void {
+  async function confirmAction(): Promise<void> {
+    await onConfirm();
+    closeSheet();
+  }
+  showSheet({
+    title,
+    message,
+    body: <Button variant={variant} label={confirmLabel} onPress={confirmAction} />,
+  });
+}

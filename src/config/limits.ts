@@ -1,0 +1,15 @@
+/** Maximum lengths in Unicode code points. A test compares them with the OpenAPI document. */
+export const MAX_LENGTH = {
+  displayName: 40,
+  apartmentLabel: 20,
+  bio: 280,
+  buildingName: 80,
+  addressLine: 160,
+  postText: 2000,
+  messageText: 4000,
+  searchQuery: 100,
+};
+
+export const INVITE_CODE_LENGTH = 8;
+export const SIGN_IN_CODE_LENGTH = 8;
+export const RESEND_INTERVAL_SECONDS = 60;

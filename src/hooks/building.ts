@@ -1,0 +1,23 @@
+import type { BuildingRequest } from '@/api/schema';
+import { buildingService } from '@/services/building-service';
+import { useOnboardingStore } from '@/state/onboarding-store';
+import { refetchMe } from './me';
+
+export async function createBuilding(request: BuildingRequest): Promise<void> {
+  // Set first, because the me:changed event can arrive before the response.
+  useOnboardingStore.setState({ isNewBuilding: true });
+  await buildingService.createBuilding(request);
+  await refetchMe();
+}
+
+export async function joinBuilding(inviteCode: string): Promise<void> {
+  useOnboardingStore.setState({ isNewBuilding: false });
+  await buildingService.createJoinRequest(inviteCode);
+  await refetchMe();
+}
+
+/** Cancels the pending request, or leaves the building. */
+export async function leaveBuilding(): Promise<void> {
+  await buildingService.leaveBuilding();
+  await refetchMe();
+}

@@ -1,0 +1,50 @@
+import { useQuery } from '@tanstack/react-query';
+import { queryClient } from '@/api/query-client';
+import type { Me, ProfileRequest } from '@/api/schema';
+import { meService } from '@/services/me-service';
+import { useUserId } from '@/state/session-store';
+import { clearPrivateData } from '@/storage/clear-private-data';
+
+const ME_KEY = ['me'];
+
+export const getCachedMe = () => queryClient.getQueryData<Me>(ME_KEY);
+
+/** Erases the building's data from the phone if me shows that the membership has ended. */
+async function reconcileMembership(me: Me): Promise<Me> {
+  const cachedMembership = getCachedMe()?.membership;
+  if (cachedMembership?.status === 'approved' && cachedMembership.id !== me.membership?.id) {
+    await clearPrivateData('building');
+  }
+  return me;
+}
+
+export function useMeQuery() {
+  return useQuery({
+    queryKey: ME_KEY,
+    queryFn: async () => reconcileMembership(await meService.getMe()),
+    enabled: useUserId() !== undefined,
+    // The root layout always observes this query, so other observers need not refetch it.
+    refetchOnMount: false,
+    retryOnMount: false,
+  });
+}
+
+export const useBuilding = () => useMeQuery().data?.building;
+export const useIsAdmin = () => useMeQuery().data?.membership?.role === 'admin';
+
+export function useOwnProfile() {
+  const user = useMeQuery().data?.user;
+  if (!user?.displayName) return undefined;
+  return { ...user, userId: user.id, displayName: user.displayName };
+}
+
+export function refetchMe(): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: ME_KEY });
+}
+
+export async function saveProfile(profile: ProfileRequest): Promise<void> {
+  queryClient.setQueryData(
+    ME_KEY,
+    await reconcileMembership(await meService.updateProfile(profile)),
+  );
+}

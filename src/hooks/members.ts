@@ -1,0 +1,33 @@
+import { useQuery } from '@tanstack/react-query';
+import { fetchAllPages } from '@/api/pagination';
+import { BUILDING_KEY, queryClient } from '@/api/query-client';
+import type { Decision } from '@/api/schema';
+import { memberService } from '@/services/member-service';
+import { useIsAdmin } from './me';
+
+const MEMBERS_KEY = [BUILDING_KEY, 'members'];
+
+/** Loads the whole directory, so that it can be searched offline. */
+export function useResidentsQuery() {
+  return useQuery({
+    queryKey: [...MEMBERS_KEY, 'residents'],
+    queryFn: () => fetchAllPages(memberService.listResidents),
+  });
+}
+
+export function useJoinRequestsQuery() {
+  return useQuery({
+    queryKey: [...MEMBERS_KEY, 'requests'],
+    queryFn: () => fetchAllPages(memberService.listJoinRequests),
+    enabled: useIsAdmin(),
+  });
+}
+
+export function refetchMembers(): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: MEMBERS_KEY });
+}
+
+export async function decideJoinRequest(membershipId: string, decision: Decision): Promise<void> {
+  await memberService.decideJoinRequest(membershipId, decision);
+  await refetchMembers();
+}

@@ -1,0 +1,9 @@
+import { useIsAdmin } from './me';
+import { useJoinRequestsQuery } from './members';
+
+/** Counts the items that wait for an admin's decision; 0 for other residents. */
+export function useAdminCounts() {
+  const isAdmin = useIsAdmin();
+  const requests = useJoinRequestsQuery().data ?? [];
+  return { requestCount: isAdmin ? requests.length : 0 };
+}

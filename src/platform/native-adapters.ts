@@ -1,0 +1,5 @@
+import type { PlatformAdapters } from './adapters';
+import { secureStorage } from './native/secure-storage';
+import { sharing } from './native/sharing';
+
+export const nativeAdapters: PlatformAdapters = { secureStorage, sharing };

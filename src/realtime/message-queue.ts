@@ -1,0 +1,90 @@
+import { randomUUID } from 'expo-crypto';
+import { ApiError, hasErrorCode, isTransientError } from '@/api/api-error';
+import { isSocketConnected } from '@/api/socket-client';
+import { cacheNewMessage } from '@/hooks/messages';
+import { conversationService } from '@/services/conversation-service';
+import {
+  appendQueuedMessage,
+  updateQueuedMessage,
+  useMessageQueueStore,
+  type QueuedMessage,
+} from '@/state/message-queue-store';
+
+const MIN_RETRY_DELAY_MS = 1000;
+const MAX_RETRY_DELAY_MS = 30_000;
+
+/** The conversations that have a send in progress. One send at a time keeps their order. */
+const sendingConversationIds = new Set<string>();
+let retryTimeout: ReturnType<typeof setTimeout> | undefined;
+let retryDelayMs = MIN_RETRY_DELAY_MS;
+
+export function enqueueMessage(content: Omit<QueuedMessage, 'id' | 'createdAt'>): void {
+  appendQueuedMessage({ ...content, id: randomUUID(), createdAt: new Date().toISOString() });
+  void flushConversation(content.conversationId);
+}
+
+export function retryMessage({
+  id,
+  conversationId,
+}: Pick<QueuedMessage, 'id' | 'conversationId'>): void {
+  updateQueuedMessage(id, { errorCode: undefined });
+  void flushConversation(conversationId);
+}
+
+export function flushMessageQueue(): void {
+  cancelQueueRetry();
+  for (const { conversationId } of useMessageQueueStore.getState().messages) {
+    void flushConversation(conversationId);
+  }
+}
+
+export function cancelQueueRetry(): void {
+  clearTimeout(retryTimeout);
+  retryTimeout = undefined;
+}
+
+function findNextMessage(conversationId: string): QueuedMessage | undefined {
+  const { messages } = useMessageQueueStore.getState();
+  return messages.find(
+    (message) => message.conversationId === conversationId && !message.errorCode,
+  );
+}
+
+async function flushConversation(conversationId: string): Promise<void> {
+  const message = findNextMessage(conversationId);
+  if (!message || !isSocketConnected() || sendingConversationIds.has(conversationId)) return;
+
+  sendingConversationIds.add(conversationId);
+  try {
+    await deliverMessage(message);
+    retryDelayMs = MIN_RETRY_DELAY_MS;
+  } catch (error) {
+    if (isTransientError(error) || hasErrorCode(error, 'unauthenticated')) {
+      scheduleRetry(error);
+      return;
+    }
+    updateQueuedMessage(message.id, {
+      errorCode: error instanceof ApiError ? error.code : 'internal_error',
+    });
+  } finally {
+    sendingConversationIds.delete(conversationId);
+  }
+  void flushConversation(conversationId);
+}
+
+/** Reuses the queued id, so that the server deduplicates a retry after a lost acknowledgement. */
+async function deliverMessage({ id, conversationId, text }: QueuedMessage): Promise<void> {
+  const { message } = await conversationService.sendMessage({ id, conversationId, text });
+  cacheNewMessage(message);
+}
+
+function scheduleRetry(error: unknown): void {
+  // While disconnected, the next connect event flushes the queue.
+  if (retryTimeout || !isSocketConnected()) return;
+  const retryAfterSeconds = error instanceof ApiError ? error.details.retryAfterSeconds : undefined;
+  retryTimeout = setTimeout(
+    flushMessageQueue,
+    retryAfterSeconds ? retryAfterSeconds * 1000 : retryDelayMs,
+  );
+  retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+}

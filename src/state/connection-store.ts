@@ -1,0 +1,5 @@
+import { create } from 'zustand';
+
+export const useConnectionStore = create(() => ({ isOffline: false }));
+
+export const useIsOffline = () => useConnectionStore((state) => state.isOffline);

@@ -1,0 +1,20 @@
+import { create } from 'zustand';
+import type { Session } from '@/api/schema';
+import { createPersistedStore } from '@/storage/persisted-store';
+
+interface SessionState {
+  /** False until secure storage has been read. */
+  isRestored: boolean;
+  session: Session | null;
+}
+
+export const useSessionStore = create<SessionState>(() => ({ isRestored: false, session: null }));
+
+/** The user whom the stored cache, message queue and drafts belong to. */
+export const useDataOwnerStore = createPersistedStore<{ userId: string | null }>('data-owner', {
+  userId: null,
+});
+
+export const getSessionToken = () => useSessionStore.getState().session?.sessionToken;
+export const getUserId = () => useSessionStore.getState().session?.userId;
+export const useUserId = () => useSessionStore((state) => state.session?.userId);
