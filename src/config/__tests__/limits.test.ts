@@ -1,0 +1,33 @@
+import openApi from '../../../server/openapi.json';
+import { INVITE_CODE_LENGTH, MAX_LENGTH, SIGN_IN_CODE_LENGTH } from '../limits';
+
+const { schemas } = openApi.components;
+
+describe('limits', () => {
+  it('has the maximum lengths of openapi.json', () => {
+    const searchParameter = openApi.paths['/directory'].get.parameters.find(
+      ({ name }) => name === 'q',
+    );
+
+    expect(MAX_LENGTH).toEqual({
+      displayName: schemas.ProfileRequest.properties.displayName.maxLength,
+      apartmentLabel: schemas.ProfileRequest.properties.apartmentLabel.maxLength,
+      bio: schemas.ProfileRequest.properties.bio.maxLength,
+      buildingName: schemas.BuildingRequest.properties.name.maxLength,
+      addressLine: schemas.BuildingRequest.properties.addressLine.maxLength,
+      postText: schemas.PostRequest.properties.text.maxLength,
+      messageText: schemas.MessageRequest.properties.text.maxLength,
+      searchQuery: searchParameter?.schema.maxLength,
+    });
+  });
+
+  it('has the invite code length of openapi.json', () => {
+    expect(INVITE_CODE_LENGTH).toBe(schemas.JoinBody.properties.inviteCode.maxLength);
+  });
+
+  it('has the sign-in code length of openapi.json', () => {
+    expect('1'.repeat(SIGN_IN_CODE_LENGTH)).toMatch(
+      new RegExp(schemas.VerifyRequest.properties.code.pattern),
+    );
+  });
+});

@@ -1,0 +1,17 @@
+import type { Conversation, Message } from '@/api/schema';
+import { CONVERSATION_ID, createConversation, createPage } from './factories';
+import { fakeApi } from './fake-api';
+
+export const CHAT_URL = `/chats/${CONVERSATION_ID}` as const;
+
+/** Makes fakeApi serve one conversation with the neighbor. messages is ordered oldest first. */
+export function serveConversation(
+  messages: Message[],
+  overrides: Partial<Conversation> = {},
+): void {
+  const conversation = createConversation({ lastMessage: messages.at(-1) ?? null, ...overrides });
+  fakeApi.setResponse('GET /conversations', createPage(messages.length > 0 ? [conversation] : []));
+  fakeApi.setResponse('POST /conversations', conversation);
+  fakeApi.setResponse('GET /conversations/{id}', conversation);
+  fakeApi.setResponse('GET /conversations/{id}/messages', createPage([...messages].reverse()));
+}

@@ -1,0 +1,181 @@
+import { randomUUID } from 'node:crypto';
+import type { Page } from '@/api/pagination';
+import type {
+  Building,
+  Conversation,
+  JoinRequest,
+  Me,
+  Membership,
+  Message,
+  Person,
+  Post,
+  Resident,
+  Session,
+  User,
+} from '@/api/schema';
+import type { QueuedMessage } from '@/state/message-queue-store';
+
+/** The time at which each test starts: noon in the local time zone. */
+export const NOW = new Date(2026, 2, 10, 12).toISOString();
+export const USER_ID = 'user-id';
+export const NEIGHBOR_ID = 'neighbor-id';
+export const CONVERSATION_ID = 'conversation-id';
+const BUILDING_ID = 'building-id';
+
+const NEIGHBOR_PROFILE = {
+  userId: NEIGHBOR_ID,
+  displayName: 'Hugo Petit',
+  apartmentLabel: '5A',
+  avatarPath: null,
+};
+
+export function createPage<Item>(items: Item[], nextCursor: string | null = null): Page<Item> {
+  return { items, nextCursor };
+}
+
+export function createSession(overrides: Partial<Session> = {}): Session {
+  return { sessionToken: 'session-token', userId: USER_ID, ...overrides };
+}
+
+export function createUser(overrides: Partial<User> = {}): User {
+  return {
+    id: USER_ID,
+    email: 'marie@example.org',
+    displayName: 'Marie Durand',
+    apartmentLabel: '2C',
+    bio: null,
+    avatarPath: null,
+    showEmail: false,
+    ...overrides,
+  };
+}
+
+export function createBuilding(overrides: Partial<Building> = {}): Building {
+  return {
+    id: BUILDING_ID,
+    name: 'Rue Test 12',
+    addressLine: '12 rue Test, Lyon',
+    inviteCode: 'K7MP4XRD',
+    ...overrides,
+  };
+}
+
+export function createMembership(overrides: Partial<Membership> = {}): Membership {
+  return {
+    id: 'membership-id',
+    buildingId: BUILDING_ID,
+    userId: USER_ID,
+    apartmentLabel: '2C',
+    role: 'resident',
+    status: 'approved',
+    requestedAt: NOW,
+    decidedAt: NOW,
+    ...overrides,
+  };
+}
+
+/** Defaults to an approved resident. */
+export function createMe(overrides: Partial<Me> = {}): Me {
+  return {
+    user: createUser(),
+    membership: createMembership(),
+    building: createBuilding(),
+    endedMembership: null,
+    ...overrides,
+  };
+}
+
+export function createAdminMe(): Me {
+  return createMe({ membership: createMembership({ role: 'admin' }) });
+}
+
+export function createPendingMe(): Me {
+  return createMe({
+    membership: createMembership({ status: 'pending', decidedAt: null }),
+    building: createBuilding({ addressLine: null, inviteCode: null }),
+  });
+}
+
+export function createMeWithoutBuilding(overrides: Partial<Me> = {}): Me {
+  return createMe({ membership: null, building: null, ...overrides });
+}
+
+export function createMeWithoutProfile(): Me {
+  return createMeWithoutBuilding({ user: createUser({ displayName: null, apartmentLabel: null }) });
+}
+
+export function createNeighbor(): Person {
+  return { status: 'resident', ...NEIGHBOR_PROFILE };
+}
+
+export function createResident(overrides: Partial<Resident> = {}): Resident {
+  return {
+    ...NEIGHBOR_PROFILE,
+    membershipId: randomUUID(),
+    role: 'resident',
+    bio: null,
+    email: null,
+    ...overrides,
+  };
+}
+
+export function createJoinRequest(overrides: Partial<JoinRequest> = {}): JoinRequest {
+  return {
+    id: randomUUID(),
+    userId: randomUUID(),
+    displayName: 'Nora Blanc',
+    apartmentLabel: '1D',
+    avatarPath: null,
+    email: 'nora@example.org',
+    requestedAt: NOW,
+    previousStatus: null,
+    ...overrides,
+  };
+}
+
+export function createPost(overrides: Partial<Post> = {}): Post {
+  return {
+    id: randomUUID(),
+    author: createNeighbor(),
+    text: 'The lift is repaired',
+    createdAt: NOW,
+    editedAt: null,
+    ...overrides,
+  };
+}
+
+/** Defaults to a message from the neighbor. */
+export function createMessage(overrides: Partial<Message> = {}): Message {
+  return {
+    id: randomUUID(),
+    conversationId: CONVERSATION_ID,
+    sequence: 1,
+    senderId: NEIGHBOR_ID,
+    text: 'Hello',
+    createdAt: NOW,
+    deletedAt: null,
+    ...overrides,
+  };
+}
+
+export function createConversation(overrides: Partial<Conversation> = {}): Conversation {
+  return {
+    id: CONVERSATION_ID,
+    neighbor: createNeighbor(),
+    lastMessage: createMessage(),
+    unreadCount: 0,
+    readSequence: 0,
+    neighborReadSequence: 0,
+    ...overrides,
+  };
+}
+
+export function createQueuedMessage(overrides: Partial<QueuedMessage> = {}): QueuedMessage {
+  return {
+    id: randomUUID(),
+    conversationId: CONVERSATION_ID,
+    text: 'Hi',
+    createdAt: NOW,
+    ...overrides,
+  };
+}

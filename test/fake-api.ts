@@ -1,0 +1,101 @@
+import axios, { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
+import type { ErrorCode, ErrorResponse, paths } from '@/api/schema';
+
+type Method = 'get' | 'post' | 'put' | 'delete';
+
+/** An operation of the OpenAPI document, such as "GET /conversations/{id}". */
+export type Route = {
+  [Path in keyof paths]: {
+    [M in Method]: paths[Path][M] extends undefined ? never : `${Uppercase<M>} ${Path}`;
+  }[Method];
+}[keyof paths];
+
+type ResponseBody<R extends Route> = R extends `${infer M} ${infer Path extends keyof paths}`
+  ? paths[Path][Lowercase<M> & Method] extends {
+      responses: { 200: { content: { 'application/json': infer Body } } };
+    }
+    ? Body
+    : void
+  : never;
+
+interface RecordedRequest {
+  method: string;
+  path: string;
+  query: Partial<Record<string, string>>;
+  body: Record<string, unknown> | undefined;
+  authorization: unknown;
+}
+
+type Handler<Body> = (request: RecordedRequest) => Body | Promise<Body>;
+/** null means that no response arrives. */
+type FakeResponse = { status: number; data: unknown } | null;
+
+const handlers = new Map<Route, Handler<FakeResponse>>();
+let requests: RecordedRequest[] = [];
+
+function matchesRoute({ method, path }: RecordedRequest, route: Route): boolean {
+  return new RegExp(`^${route.replace(/{\w+}/g, '[^/]+')}$`).test(`${method} ${path}`);
+}
+
+async function handleRequest(config: InternalAxiosRequestConfig): Promise<AxiosResponse> {
+  const request: RecordedRequest = {
+    method: String(config.method).toUpperCase(),
+    path: String(config.url),
+    query: config.params ?? {},
+    body: typeof config.data === 'string' ? JSON.parse(config.data) : config.data,
+    authorization: config.headers.Authorization,
+  };
+  requests.push(request);
+
+  const handler = [...handlers].find(([route]) => matchesRoute(request, route))?.[1];
+  if (!handler) console.error(`fakeApi has no handler for ${request.method} ${request.path}`);
+  const result = await handler?.(request);
+  if (!result) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+
+  const response = { ...result, statusText: '', headers: {}, config };
+  if (response.status < 400) return response;
+  throw new AxiosError(`Status ${response.status}`, undefined, config, undefined, response);
+}
+
+/** Replaces the transport of axios. The last handler set for a route applies. */
+export const fakeApi = {
+  setResponse<R extends Route>(route: R, body: ResponseBody<R>): void {
+    fakeApi.setHandler(route, () => body);
+  },
+
+  setHandler<R extends Route>(route: R, getBody: Handler<ResponseBody<R>>): void {
+    handlers.set(route, async (request) => ({ status: 200, data: await getBody(request) }));
+  },
+
+  setError(
+    route: Route,
+    status: number,
+    code: ErrorCode,
+    details: Partial<ErrorResponse['error']> = {},
+  ): void {
+    handlers.set(route, () => ({ status, data: { error: { code, message: code, ...details } } }));
+  },
+
+  setNetworkError(route: Route): void {
+    handlers.set(route, () => null);
+  },
+
+  /** Requests to route never settle. */
+  setPending(route: Route): void {
+    handlers.set(route, () => new Promise(() => {}));
+  },
+
+  getRequests(route: Route): RecordedRequest[] {
+    return requests.filter((request) => matchesRoute(request, route));
+  },
+
+  getBodies(route: Route): RecordedRequest['body'][] {
+    return fakeApi.getRequests(route).map((request) => request.body);
+  },
+};
+
+export function resetFakeApi(): void {
+  handlers.clear();
+  requests = [];
+  axios.defaults.adapter = handleRequest;
+}
