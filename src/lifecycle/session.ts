@@ -47,6 +47,8 @@ export async function endSession(): Promise<void> {
 }
 
 export async function signOut(): Promise<void> {
+  // Otherwise the server closes the socket, which triggers GET /me with the revoked token.
+  stopRealtime();
   // Offline, the token is only discarded here, and the server expires the unused session.
   await authService.deleteSession().catch(noop);
   await endSession();
