@@ -6,7 +6,7 @@ import { View, type NativeScrollEvent } from 'react-native';
 import { IconButton } from '@/components/ui/icon-button';
 import { loadNextPage, PagingStatus } from '@/components/ui/paging-status';
 import type { ChatRow } from '@/utils/chat-rows';
-import { MessageRow } from './message-row';
+import { MessageRow, MessageSeparator } from './message-row';
 
 const SCROLL_ANCHORING = {
   startRenderingFromBottom: true,
@@ -34,6 +34,7 @@ export function MessageList({ rows, query, neighborName }: MessageListProps) {
   const listRef = useRef<FlashListRef<ChatRow>>(null);
   const [isScrolledUp, setIsScrolledUp] = useState(false);
 
+  const [firstRow] = rows;
   const lastRow = rows.at(-1);
   const sendingMessageId = lastRow?.status === 'sending' ? lastRow.id : null;
   useEffect(() => {
@@ -47,7 +48,13 @@ export function MessageList({ rows, query, neighborName }: MessageListProps) {
         data={rows}
         keyExtractor={(row) => row.id}
         renderItem={({ item }) => <MessageRow row={item} neighborName={neighborName} />}
-        ListHeaderComponent={<PagingStatus query={query} />}
+        ItemSeparatorComponent={MessageSeparator}
+        ListHeaderComponent={
+          <>
+            <PagingStatus query={query} />
+            {firstRow && <MessageSeparator trailingItem={firstRow} />}
+          </>
+        }
         ListFooterComponent={<View className="h-3" />}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         keyboardDismissMode="interactive"

@@ -70,6 +70,19 @@ function DeliveryStatus({ row }: { row: ChatRow }) {
   );
 }
 
+/**
+ * The gap and the dividers above trailingItem. They depend on the previous message, so inside
+ * MessageRow they would shift the bubble when an earlier page loads.
+ */
+export function MessageSeparator({ trailingItem: row }: { trailingItem: ChatRow }) {
+  return (
+    <View className={row.continuesPrevious ? 'px-4 pt-[3px]' : 'px-4 pt-3'}>
+      {row.startsDay && <DayDivider date={row.createdAt} />}
+      {row.startsUnread && <UnreadDivider />}
+    </View>
+  );
+}
+
 export const MessageRow = memo(function MessageRow({
   row,
   neighborName,
@@ -78,9 +91,7 @@ export const MessageRow = memo(function MessageRow({
   neighborName: string;
 }) {
   return (
-    <View className={row.continuesPrevious ? 'px-4 pt-[3px]' : 'px-4 pt-3'}>
-      {row.startsDay && <DayDivider date={row.createdAt} />}
-      {row.startsUnread && <UnreadDivider />}
+    <View className="px-4">
       <ChatBubble row={row} neighborName={neighborName} />
       <DeliveryStatus row={row} />
     </View>
