@@ -1,0 +1,44 @@
+import {
+  createNumberedTexts,
+  createTestConversation,
+  sendTestMessages,
+  type TestUser,
+} from './support/factories';
+import { expect, test } from './support/fixtures';
+import { getMessage } from './support/locators';
+import { measureTop, pausePagingRequests, scrollUntilVisible } from './support/scrolling';
+
+/** Sends "Message 1" to "Message 70", and returns the path of the chat. */
+async function createLongChat(sender: TestUser, recipient: TestUser) {
+  const conversationId = await createTestConversation(sender, recipient);
+  await sendTestMessages(sender, conversationId, createNumberedTexts('Message', 70));
+  return `/chats/${conversationId}`;
+}
+
+test.describe('a chat of 70 messages', () => {
+  test('opens at the newest message', async ({ building, resident, openPage }) => {
+    const chatPath = await createLongChat(resident, building.admin);
+
+    const page = await openPage(resident, chatPath);
+
+    await expect(getMessage(page, 'Message 70')).toBeInViewport();
+  });
+
+  test('loads the messages before the newest 50 with no jump', async ({
+    building,
+    resident,
+    openPage,
+  }) => {
+    const page = await openPage(resident, await createLongChat(resident, building.admin));
+    const resumeRequests = await pausePagingRequests(page);
+    const oldestLoadedMessage = getMessage(page, 'Message 21');
+    await scrollUntilVisible(oldestLoadedMessage, 'up');
+    const expectedTop = await measureTop(oldestLoadedMessage);
+    await expect(getMessage(page, 'Message 20')).toHaveCount(0);
+
+    resumeRequests();
+
+    await expect(getMessage(page, 'Message 20')).toBeVisible();
+    expect(await measureTop(oldestLoadedMessage)).toBeCloseTo(expectedTop, 0);
+  });
+});

@@ -1,0 +1,60 @@
+/* eslint-disable no-empty-pattern -- Playwright reads the dependencies of a fixture from this pattern. */
+import { test as baseTest, expect, type BrowserContext, type Page } from '@playwright/test';
+import { APP_URL } from './addresses';
+import {
+  createTestBuilding,
+  createTestResident,
+  type TestBuilding,
+  type TestUser,
+} from './factories';
+
+interface Fixtures {
+  /** A building of this test alone, whose admin is "Test Admin". */
+  building: TestBuilding;
+  /** "Test Resident", an approved resident of building. */
+  resident: TestUser;
+  /** Patterns of the console errors that the test causes on purpose. Any other error fails it. */
+  allowedConsoleErrors: RegExp[];
+  /** Opens path in a new browser context, signed in as user unless user is null. */
+  openPage: (user: TestUser | null, path?: string) => Promise<Page>;
+}
+
+/** Holds session where browserAdapters.secureStorage reads it. */
+function createStorageState({ session }: TestUser) {
+  const localStorage = [{ name: 'palier.session', value: JSON.stringify(session) }];
+  return { cookies: [], origins: [{ origin: APP_URL, localStorage }] };
+}
+
+export const test = baseTest.extend<Fixtures>({
+  building: async ({}, provideFixture) => provideFixture(await createTestBuilding()),
+  resident: async ({ building }, provideFixture) =>
+    provideFixture(await createTestResident(building)),
+  allowedConsoleErrors: ({}, provideFixture) => provideFixture([]),
+
+  openPage: async ({ browser, allowedConsoleErrors }, provideFixture) => {
+    const contexts: BrowserContext[] = [];
+    const errors: string[] = [];
+
+    await provideFixture(async (user, path = '/') => {
+      const context = await browser.newContext(
+        user ? { storageState: createStorageState(user) } : {},
+      );
+      contexts.push(context);
+      const page = await context.newPage();
+      page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
+      page.on('console', (message) => {
+        const isAllowed = allowedConsoleErrors.some((pattern) => pattern.test(message.text()));
+        if (message.type() === 'error' && !isAllowed) {
+          errors.push(`${message.text()} (${message.location().url})`);
+        }
+      });
+      await page.goto(path);
+      return page;
+    });
+
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(errors, 'page errors and unexpected console errors').toEqual([]);
+  },
+});
+
+export { expect };

@@ -1,0 +1,37 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+
+/** Less than the height of a list, so that no row is skipped. */
+const SCROLL_STEP = { up: -500, down: 500 };
+const POLLING = { intervals: [50], timeout: 20_000 };
+
+/** Scrolls a virtualized list with the mouse wheel until target is in the viewport. */
+export async function scrollUntilVisible(target: Locator, direction: keyof typeof SCROLL_STEP) {
+  const page = target.page();
+  await page.locator('body').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, SCROLL_STEP[direction]);
+    await expect(target).toBeInViewport({ timeout: 100 });
+  }).toPass(POLLING);
+}
+
+/** Returns the vertical position of target in the viewport, once two samples are equal. */
+export async function measureTop(target: Locator) {
+  let top = NaN;
+  await expect(async () => {
+    const previousTop = top;
+    top = await target.evaluate((element) => element.getBoundingClientRect().top);
+    expect(top).toBe(previousTop);
+  }).toPass({ ...POLLING, intervals: [200] });
+  return top;
+}
+
+/** Pauses each request that has a cursor. Returns the function that resumes them. */
+export async function pausePagingRequests(page: Page) {
+  let resumeRequests = () => {};
+  const resumption = new Promise<void>((resolve) => (resumeRequests = resolve));
+  await page.route(/[?&]cursor=/, async (route) => {
+    await resumption;
+    await route.continue();
+  });
+  return resumeRequests;
+}
