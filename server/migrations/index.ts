@@ -3,6 +3,9 @@ import * as accounts from './001-accounts.js';
 import * as buildings from './002-buildings.js';
 import * as posts from './003-posts.js';
 import * as chat from './004-chat.js';
+import * as media from './005-media.js';
+import * as moderation from './006-moderation.js';
+import * as messageReplies from './007-message-replies.js';
 
 export interface NamedMigration extends Knex.Migration {
   name: string;
@@ -14,4 +17,7 @@ export const migrations: NamedMigration[] = [
   { name: '002-buildings', ...buildings },
   { name: '003-posts', ...posts },
   { name: '004-chat', ...chat },
+  { name: '005-media', ...media },
+  { name: '006-moderation', ...moderation },
+  { name: '007-message-replies', ...messageReplies },
 ];

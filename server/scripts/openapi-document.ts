@@ -1,4 +1,8 @@
-import { OpenApiGeneratorV31, type RouteConfig } from '@asteasolutions/zod-to-openapi';
+import {
+  OpenApiGeneratorV31,
+  type RouteConfig,
+  type ZodRequestBody,
+} from '@asteasolutions/zod-to-openapi';
 import { mapValues } from 'es-toolkit';
 import { z } from 'zod';
 import { errorResponseSchema } from '../src/errors.js';
@@ -7,6 +11,16 @@ import { clientEvents, routes } from '../src/modules/index.js';
 import { serverEventsSchema } from '../src/realtime/server-events.js';
 
 const toJsonContent = (schema: z.ZodType) => ({ 'application/json': { schema } });
+
+function describeBody({ body, multipartBody }: Route): ZodRequestBody | undefined {
+  if (body) return { required: true, content: toJsonContent(body) };
+  return (
+    multipartBody && {
+      required: true,
+      content: { 'multipart/form-data': { schema: multipartBody } },
+    }
+  );
+}
 
 function describeSuccess({ result, contentType }: Route): RouteConfig['responses'] {
   if (result) return { 200: { description: 'Success', content: toJsonContent(result) } };
@@ -25,7 +39,7 @@ function describeRoute(operationId: string, route: Route): RouteConfig {
     request: {
       params: route.params,
       query: route.query,
-      body: route.body && { required: true, content: toJsonContent(route.body) },
+      body: describeBody(route),
     },
     responses: {
       ...describeSuccess(route),

@@ -2,6 +2,7 @@ import type { Logger } from 'pino';
 import type { Clock } from './clock.js';
 import type { Config } from './config.js';
 import type { Database } from './db/database.js';
+import type { BackgroundTasks } from './jobs/background-tasks.js';
 import type { Mailer } from './mail/mailer.js';
 import type { RateLimiter } from './rate-limiter.js';
 import type { Realtime } from './realtime/realtime.js';
@@ -19,4 +20,5 @@ export interface Dependencies {
 /** The first argument of every service function. */
 export interface Context extends Dependencies {
   rateLimiter: RateLimiter;
+  tasks: BackgroundTasks;
 }

@@ -1,8 +1,11 @@
 import { once } from 'node:events';
 import http from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { setTimeout } from 'node:timers/promises';
 import type { Context, Dependencies } from './context.js';
 import { createHttpApp } from './http/app.js';
+import { createBackgroundTasks } from './jobs/background-tasks.js';
+import { scheduleJobs } from './jobs/schedule.js';
 import { createRateLimiter } from './rate-limiter.js';
 import { acceptSockets } from './realtime/accept-sockets.js';
 
@@ -21,21 +24,25 @@ export function createServer(dependencies: Dependencies): Server {
   const context: Context = {
     ...dependencies,
     rateLimiter: createRateLimiter(config.rateLimitMultiplier),
+    tasks: createBackgroundTasks(dependencies.logger),
   };
   const httpServer = http.createServer(createHttpApp(context));
   acceptSockets(context, httpServer);
+  let stopJobs: (() => void) | undefined;
 
   return {
     context,
     async listen() {
       await once(httpServer.listen(config.port, config.host), 'listening');
+      stopJobs = scheduleJobs(context);
       return (httpServer.address() as AddressInfo).port;
     },
     async close() {
-      const timeout = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
-      // Also closes httpServer.
-      await realtime.io.close();
-      clearTimeout(timeout);
+      stopJobs?.();
+      // io.close also closes httpServer.
+      const completion = realtime.io.close().then(() => context.tasks.waitUntilIdle());
+      await Promise.race([completion, setTimeout(SHUTDOWN_TIMEOUT_MS, undefined, { ref: false })]);
+      httpServer.closeAllConnections();
       await db.close();
     },
   };

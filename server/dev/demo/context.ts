@@ -2,6 +2,7 @@ import type { Logger } from 'pino';
 import type { Config } from '../../src/config.js';
 import type { Context } from '../../src/context.js';
 import { openDatabase } from '../../src/db/database.js';
+import { createBackgroundTasks } from '../../src/jobs/background-tasks.js';
 import type { Mail } from '../../src/mail/mailer.js';
 import { createRealtime } from '../../src/realtime/realtime.js';
 import { createDemoClock, type DemoClock } from './clock.js';
@@ -21,6 +22,7 @@ export async function createSeedContext(config: Config, logger: Logger): Promise
     db: await openDatabase(config.dataDirectory),
     realtime: createRealtime(),
     clock: createDemoClock(),
+    tasks: createBackgroundTasks(logger),
     rateLimiter: { consume: () => Promise.resolve() },
     mailer: {
       send(mail) {

@@ -7,6 +7,6 @@ import type { ResidentLookup } from './seed-building.js';
 export async function seedPosts(context: SeedContext, getResident: ResidentLookup): Promise<void> {
   for (const { author, time, text } of POSTS) {
     context.clock.setTime(time);
-    await publishPost(context, await getResident(author), { id: randomUUID(), text });
+    await publishPost(context, await getResident(author), { id: randomUUID(), text, photoPaths: [] });
   }
 }

@@ -14,6 +14,8 @@ export interface Database {
   runAsUser<T>(userId: string | null, callback: (trx: Transaction) => Promise<T>): Promise<T>;
   /** Opens a transaction that has no current user and bypasses the row policies. */
   runAsSystem<T>(callback: (system: SystemTransaction) => Promise<T>): Promise<T>;
+  /** Empties the write-ahead log, where erased bytes remain until then. */
+  truncateWal(): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -49,6 +51,9 @@ export async function openDatabase(dataDirectory: string): Promise<Database> {
   return {
     runAsUser,
     runAsSystem: (callback) => runAsUser(null, (trx) => trx.runAsSystem(callback)),
+    async truncateWal() {
+      await knex.raw('PRAGMA wal_checkpoint(TRUNCATE)');
+    },
     close: () => knex.destroy(),
   };
 }

@@ -122,8 +122,40 @@ export interface MessageRow {
   sequence: number;
   sender_id: string;
   text: string | null;
+  photo_path: string | null;
+  reply_to_message_id: string | null;
   created_at: string;
   deleted_at: string | null;
+}
+
+export interface MediaRow {
+  path: string;
+  uploader_id: string;
+  /** Null for an avatar. */
+  building_id: string | null;
+  post_id: string | null;
+  message_id: string | null;
+  position: number;
+  width: number;
+  height: number;
+  color: string;
+  created_at: string;
+  attached_at: string | null;
+  /** Set when the files are due for deletion; the row is deleted after them. */
+  deleted_at: string | null;
+}
+
+export interface ReportRow {
+  id: string;
+  building_id: string;
+  reporter_id: string;
+  reported_user_id: string;
+  target_type: 'post';
+  target_id: string;
+  reason: string;
+  snapshot_text: string | null;
+  created_at: string;
+  resolved_at: string | null;
 }
 
 export interface Tables {
@@ -136,6 +168,9 @@ export interface Tables {
   posts: PostRow;
   conversations: ConversationRow;
   messages: MessageRow;
+  media: MediaRow;
+  blocks: { blocker_id: string; blocked_id: string; created_at: string };
+  reports: ReportRow;
   read_marks: { conversation_id: string; user_id: string; sequence: number; last_read_at: string };
 }
 
@@ -146,6 +181,7 @@ interface DerivedViews {
   residents: ResidentRow;
   former_residents: { user_id: string; is_deleted: number };
   join_requests: JoinRequestRow;
+  own_open_reports: Pick<ReportRow, 'target_type' | 'target_id'>;
   conversations: VisibleConversationRow;
   conversation_summaries: ConversationSummaryRow;
 }

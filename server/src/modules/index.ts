@@ -1,14 +1,18 @@
 import type { Route } from '../http/route.js';
 import type { ClientEvent } from '../realtime/client-event.js';
+import { accountRoutes } from './account/routes.js';
 import { authRoutes } from './auth/routes.js';
+import { blockRoutes } from './blocks/routes.js';
 import { buildingRoutes } from './buildings/routes.js';
 import { chatEvents } from './chat/events.js';
 import { chatRoutes } from './chat/routes.js';
 import { directoryRoutes } from './directory/routes.js';
 import { healthRoutes } from './health/routes.js';
 import { meRoutes } from './me/routes.js';
+import { mediaRoutes } from './media/routes.js';
 import { membershipRoutes } from './memberships/routes.js';
 import { postRoutes } from './posts/routes.js';
+import { reportRoutes } from './reports/routes.js';
 
 /** Every HTTP route, by OpenAPI operationId. */
 export const routes: Record<string, Route> = {
@@ -20,6 +24,10 @@ export const routes: Record<string, Route> = {
   ...directoryRoutes,
   ...postRoutes,
   ...chatRoutes,
+  ...mediaRoutes,
+  ...blockRoutes,
+  ...reportRoutes,
+  ...accountRoutes,
 };
 
 /** Every event that clients emit, by event name. */

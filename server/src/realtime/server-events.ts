@@ -3,13 +3,18 @@ import { messageSchema, readReceiptSchema } from '../modules/chat/schemas.js';
 import { postSchema } from '../modules/posts/schemas.js';
 
 const emptyPayloadSchema = z.object({});
+const postIdSchema = z.object({ postId: z.uuid() });
 
 /** The payload of each event that the server emits, by event name. */
 export const serverEventsSchema = z
   .object({
     'message:new': messageSchema,
     'message:read': readReceiptSchema,
+    'message:deleted': messageSchema,
     'post:new': postSchema,
+    'post:updated': postIdSchema,
+    'post:deleted': postIdSchema,
+    'reports:changed': emptyPayloadSchema,
     'me:changed': emptyPayloadSchema,
     'members:changed': emptyPayloadSchema,
   })

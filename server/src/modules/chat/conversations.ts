@@ -8,7 +8,7 @@ import { createFieldError } from '../../validation.js';
 import type { ResidentActor } from '../auth/access.js';
 import { findResident, loadPeople } from '../directory/residents.js';
 import { createCannotMessageError } from './access.js';
-import { toMessage } from './history.js';
+import { assembleMessages } from './assemble.js';
 import type { Conversation } from './schemas.js';
 
 const PAGE_SIZE = 50;
@@ -85,7 +85,10 @@ async function assembleConversations(
     rows.map((row) => row.neighbor_id),
   );
   const lastMessageIds = rows.flatMap((row) => row.last_message_id ?? []);
-  const lastMessages = (await trx.from('messages').whereIn('id', lastMessageIds)).map(toMessage);
+  const lastMessages = await assembleMessages(
+    trx,
+    await trx.from('messages').whereIn('id', lastMessageIds),
+  );
   return rows.map((row) => ({
     id: row.id,
     neighbor: getPerson(row.neighbor_id),

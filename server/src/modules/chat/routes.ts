@@ -2,8 +2,14 @@ import { defineRoute } from '../../http/route.js';
 import { pageQuerySchema } from '../../pagination.js';
 import { idParamsSchema, userIdSchema } from '../../validation.js';
 import { getConversation, listConversations, openConversation } from './conversations.js';
-import { listMessages } from './history.js';
-import { conversationPageSchema, conversationSchema, messagePageSchema } from './schemas.js';
+import { deleteOwnMessage } from './delete-message.js';
+import { getMessage, listMessages } from './history.js';
+import {
+  conversationPageSchema,
+  conversationSchema,
+  messagePageSchema,
+  messageSchema,
+} from './schemas.js';
 
 export const chatRoutes = {
   openConversation: defineRoute({
@@ -43,5 +49,22 @@ export const chatRoutes = {
     result: messagePageSchema,
     handle: ({ context, actor, params, query }) =>
       listMessages(context, actor.userId, params.id, query.cursor),
+  }),
+  getMessage: defineRoute({
+    method: 'get',
+    path: '/messages/:id',
+    summary: 'Get one message, such as the target of a reply',
+    access: 'resident',
+    params: idParamsSchema,
+    result: messageSchema,
+    handle: ({ context, actor, params }) => getMessage(context, actor.userId, params.id),
+  }),
+  deleteMessage: defineRoute({
+    method: 'delete',
+    path: '/messages/:id',
+    summary: 'Delete a message for both sides, as its sender',
+    access: 'resident',
+    params: idParamsSchema,
+    handle: ({ context, actor, params }) => deleteOwnMessage(context, actor.userId, params.id),
   }),
 };

@@ -2,9 +2,20 @@ import { z } from 'zod';
 import { createPageSchema } from '../../pagination.js';
 import { createTextSchema, idSchema, timestampSchema } from '../../validation.js';
 import { personSchema } from '../directory/schemas.js';
+import { mediaPathSchema, photoSchema } from '../media/schemas.js';
 
 export const messageRequestSchema = z
-  .object({ id: idSchema, conversationId: idSchema, text: createTextSchema(1, 4000) })
+  .object({
+    id: idSchema,
+    conversationId: idSchema,
+    text: createTextSchema(0, 4000).nullish(),
+    photoPath: mediaPathSchema.nullish(),
+    replyToMessageId: idSchema.nullish(),
+  })
+  .refine(({ text, photoPath }) => Boolean(text) || Boolean(photoPath), {
+    path: ['text'],
+    error: 'is empty, and the message has no photoPath',
+  })
   .meta({ id: 'MessageRequest' });
 
 export const messageSchema = z
@@ -14,6 +25,8 @@ export const messageSchema = z
     sequence: z.int().meta({ description: 'Counts from 1 in each conversation, without gaps.' }),
     senderId: z.uuid(),
     text: z.string().nullable(),
+    photo: z.union([photoSchema, z.null()]),
+    replyToMessageId: z.uuid().nullable(),
     createdAt: timestampSchema,
     deletedAt: timestampSchema.nullable(),
   })

@@ -3,8 +3,10 @@ import type { Context } from '../../context.js';
 import { isRowPolicyViolation } from '../../db/errors.js';
 import type { MessageRow } from '../../db/rows.js';
 import type { Transaction } from '../../db/transaction.js';
+import { createFieldError } from '../../validation.js';
+import { attachPhotos } from '../media/attachments.js';
 import { createCannotMessageError, requireConversation } from './access.js';
-import { toMessage } from './history.js';
+import { assembleMessage } from './assemble.js';
 import type { Message, MessageRequest } from './schemas.js';
 
 /** Stores and delivers a message. A retry with the same request.id returns the stored message. */
@@ -22,23 +24,41 @@ export async function sendMessage(
       .from('messages')
       .where({ id: request.id, sender_id: senderId })
       .first();
-    if (storedRow) return { message: toMessage(storedRow) };
+    if (storedRow) return { message: await assembleMessage(trx, storedRow) };
 
     const row: MessageRow = {
       id: request.id,
       conversation_id: conversation.id,
       sequence: conversation.last_sequence + 1,
       sender_id: senderId,
-      text: request.text,
+      text: request.text || null,
+      photo_path: request.photoPath ?? null,
+      reply_to_message_id: request.replyToMessageId ?? null,
       created_at: getTimestamp(clock),
       deleted_at: null,
     };
+    await assertValidReply(trx, row);
     await insertMessage(trx, row);
-    return { message: toMessage(row), recipientId: conversation.neighbor_id };
+    if (row.photo_path) {
+      await attachPhotos(trx, clock, [row.photo_path], {
+        building_id: conversation.building_id,
+        message_id: row.id,
+      });
+    }
+    return { message: await assembleMessage(trx, row), recipientId: conversation.neighbor_id };
   });
 
   if (recipientId) realtime.emit([recipientId, senderId], 'message:new', message);
   return message;
+}
+
+async function assertValidReply(trx: Transaction, row: MessageRow): Promise<void> {
+  if (!row.reply_to_message_id) return;
+  const original = await trx
+    .from('messages')
+    .where({ id: row.reply_to_message_id, conversation_id: row.conversation_id })
+    .first();
+  if (!original) throw createFieldError('replyToMessageId', 'is not a message of the conversation');
 }
 
 /** messages_insert_policy holds the rule for who may message whom. */

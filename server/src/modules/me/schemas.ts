@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { createLineSchema, createTextSchema } from '../../validation.js';
 import { buildingSchema } from '../buildings/schemas.js';
+import { mediaPathSchema } from '../media/schemas.js';
 import { membershipSchema } from '../memberships/schemas.js';
 
 export const profileRequestSchema = z
@@ -9,6 +10,7 @@ export const profileRequestSchema = z
     apartmentLabel: createLineSchema(1, 20),
     bio: createTextSchema(0, 280).nullish(),
     showEmail: z.boolean().optional(),
+    avatarPath: mediaPathSchema.nullish(),
   })
   .meta({ id: 'ProfileRequest', description: 'An omitted optional field keeps its value.' });
 

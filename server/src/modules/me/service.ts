@@ -1,9 +1,12 @@
+import type { Clock } from '../../clock.js';
 import type { Context } from '../../context.js';
 import type { MembershipRow, UserRow, VisibleBuildingRow } from '../../db/rows.js';
 import type { Transaction } from '../../db/transaction.js';
 import { requireRow } from '../../errors.js';
 import { toBuilding } from '../buildings/service.js';
 import { listResidentIds } from '../directory/residents.js';
+import { attachPhotos, markPhotosDeleted } from '../media/attachments.js';
+import { purgeDeletedPhotos } from '../media/service.js';
 import { isOpenMembership, toMembership, toProfileColumns } from '../memberships/records.js';
 import type { Me, ProfileRequest } from './schemas.js';
 
@@ -12,10 +15,11 @@ export function getMe({ db }: Context, userId: string): Promise<Me> {
 }
 
 export async function updateProfile(
-  { db, realtime }: Context,
+  context: Context,
   userId: string,
   profile: ProfileRequest,
 ): Promise<Me> {
+  const { db, clock, realtime } = context;
   const { me, residentIds } = await db.runAsUser(userId, async (trx) => {
     await trx.update(
       'users',
@@ -27,6 +31,7 @@ export async function updateProfile(
         show_email: profile.showEmail === undefined ? undefined : Number(profile.showEmail),
       },
     );
+    if (profile.avatarPath !== undefined) await replaceAvatar(trx, clock, profile.avatarPath);
     const memberships = await trx.from('memberships').where({ user_id: userId });
     const openMembership = memberships.find(isOpenMembership);
     if (openMembership) {
@@ -40,7 +45,20 @@ export async function updateProfile(
   });
   realtime.emit([userId], 'me:changed', {});
   realtime.emit(residentIds, 'members:changed', {});
+  await purgeDeletedPhotos(context);
   return me;
+}
+
+async function replaceAvatar(
+  trx: Transaction,
+  clock: Clock,
+  avatarPath: string | null,
+): Promise<void> {
+  const user = requireRow(await trx.from('users').first(), 'The user');
+  if (avatarPath === user.avatar_path) return;
+  if (avatarPath) await attachPhotos(trx, clock, [avatarPath], { building_id: null });
+  if (user.avatar_path) await markPhotosDeleted(trx, clock, { path: user.avatar_path });
+  await trx.update('users', { id: user.id }, { avatar_path: avatarPath });
 }
 
 async function readMe(trx: Transaction): Promise<Me> {

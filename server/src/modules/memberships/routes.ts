@@ -1,6 +1,7 @@
 import { defineRoute, getClientIp } from '../../http/route.js';
 import { pageQuerySchema } from '../../pagination.js';
 import { idParamsSchema } from '../../validation.js';
+import { removeMember, setMemberRole } from './administration.js';
 import { leaveBuilding } from './departure.js';
 import { createJoinRequest, decideJoinRequest, listJoinRequests } from './join-requests.js';
 import {
@@ -8,6 +9,7 @@ import {
   joinBodySchema,
   joinRequestPageSchema,
   membershipSchema,
+  roleRequestSchema,
 } from './schemas.js';
 
 export const membershipRoutes = {
@@ -47,5 +49,23 @@ export const membershipRoutes = {
     result: membershipSchema,
     handle: ({ context, actor, params, body }) =>
       decideJoinRequest(context, actor.userId, params.id, body.decision),
+  }),
+  setMemberRole: defineRoute({
+    method: 'put',
+    path: '/members/:id/role',
+    summary: 'Make a resident admin, or step down',
+    access: 'admin',
+    params: idParamsSchema,
+    body: roleRequestSchema,
+    handle: ({ context, actor, params, body }) =>
+      setMemberRole(context, actor.userId, params.id, body.role),
+  }),
+  removeMember: defineRoute({
+    method: 'delete',
+    path: '/members/:id',
+    summary: 'Remove a resident from the building',
+    access: 'admin',
+    params: idParamsSchema,
+    handle: ({ context, actor, params }) => removeMember(context, actor.userId, params.id),
   }),
 };

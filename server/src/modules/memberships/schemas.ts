@@ -9,6 +9,8 @@ export const joinBodySchema = z.object({ inviteCode: inviteCodeSchema }).meta({ 
 const decisionSchema = z.enum(['approve', 'reject']).meta({ id: 'Decision' });
 export const decisionRequestSchema = z.object({ decision: decisionSchema });
 
+export const roleRequestSchema = z.object({ role: roleSchema });
+
 export const membershipSchema = z
   .object({
     id: z.uuid(),

@@ -1,6 +1,6 @@
 import type { Context } from '../../context.js';
 import { fetchPage, type Page } from '../../pagination.js';
-import { assemblePosts } from './assemble.js';
+import { assemblePosts, readPost } from './assemble.js';
 import type { Post } from './schemas.js';
 
 const PAGE_SIZE = 20;
@@ -19,4 +19,8 @@ export function listFeed(
     });
     return { ...page, items: await assemblePosts(trx, page.items) };
   });
+}
+
+export function getPost({ db }: Context, userId: string, postId: string): Promise<Post> {
+  return db.runAsUser(userId, (trx) => readPost(trx, postId));
 }

@@ -2,7 +2,9 @@ import { getTimestamp } from '../../clock.js';
 import type { Context } from '../../context.js';
 import type { ResidentActor } from '../auth/access.js';
 import { listResidentIds } from '../directory/residents.js';
+import { attachPhotos } from '../media/attachments.js';
 import { readPost } from './assemble.js';
+import { assertHasContent } from './rules.js';
 import type { Post, PostRequest } from './schemas.js';
 
 /** Publishes a post. A retry with the same request.id returns the stored post. */
@@ -25,7 +27,13 @@ export async function publishPost(
       text: request.text,
       created_at: getTimestamp(clock),
     });
-    return { post: await readPost(trx, request.id), recipientIds: await listResidentIds(trx) };
+    await attachPhotos(trx, clock, request.photoPaths, {
+      building_id: buildingId,
+      post_id: request.id,
+    });
+    const newPost = await readPost(trx, request.id);
+    assertHasContent(newPost);
+    return { post: newPost, recipientIds: await listResidentIds(trx) };
   });
   realtime.emit(recipientIds, 'post:new', post);
   return post;

@@ -1,0 +1,20 @@
+import { MINUTE_MS } from '../clock.js';
+import type { Context } from '../context.js';
+import { runCleanup } from './cleanup.js';
+
+const JOBS = [{ name: 'cleanup', intervalMs: 15 * MINUTE_MS, run: runCleanup }];
+
+/** Runs each job now and then at its interval. Returns a function that stops the schedule. */
+export function scheduleJobs(context: Context): () => void {
+  const intervals = JOBS.map(({ name, intervalMs, run }) => {
+    let isRunning = false;
+    function startJob(): void {
+      if (isRunning) return;
+      isRunning = true;
+      context.tasks.start(name, () => run(context).finally(() => (isRunning = false)));
+    }
+    startJob();
+    return setInterval(startJob, intervalMs);
+  });
+  return () => intervals.forEach(clearInterval);
+}

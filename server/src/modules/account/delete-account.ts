@@ -1,0 +1,56 @@
+import { getTimestamp, type Clock } from '../../clock.js';
+import type { Context } from '../../context.js';
+import type { SystemTransaction } from '../../db/transaction.js';
+import { announceDeparture, endMembership } from '../memberships/departure.js';
+import { erasePhotos } from './erase-content.js';
+
+/** Erases the account in one transaction. The cleanup job then deletes its photo files. */
+export async function deleteAccount(context: Context, userId: string): Promise<void> {
+  const { db, clock, realtime } = context;
+  const { departure, sessionIds } = await db.runAsSystem(async (system) => {
+    const result = {
+      departure: await endMembership(system, clock, userId),
+      sessionIds: await system.table('sessions').where({ user_id: userId }).pluck('id'),
+    };
+    await erasePhotos(system, clock, userId);
+    await erasePersonalData(system, clock, userId);
+    return result;
+  });
+  realtime.disconnectSessions(userId, sessionIds);
+  if (departure) announceDeparture(context, departure);
+}
+
+/** The users row stays as an anonymous id, because posts and messages reference it. */
+async function erasePersonalData(
+  system: SystemTransaction,
+  clock: Clock,
+  userId: string,
+): Promise<void> {
+  const user = await system.table('users').where({ id: userId }).first();
+  if (!user?.email) return;
+
+  await system.delete('sign_in_links', { email: user.email });
+  await system.delete('sign_in_failures', { email: user.email });
+  await system.delete('sessions', { user_id: userId });
+  await system.delete('blocks', { blocker_id: userId });
+  await system.delete('blocks', { blocked_id: userId });
+  await system.update('reports', { reported_user_id: userId }, { snapshot_text: null });
+  await system.update(
+    'memberships',
+    { user_id: userId },
+    { apartment_label: '', search_name: '', search_apartment: '' },
+  );
+  await system.update(
+    'users',
+    { id: userId },
+    {
+      email: null,
+      display_name: null,
+      apartment_label: null,
+      bio: null,
+      avatar_path: null,
+      show_email: 0,
+      deletion_requested_at: getTimestamp(clock),
+    },
+  );
+}

@@ -1,0 +1,33 @@
+import { mkdir, rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import type { PhotoSize } from './schemas.js';
+
+export const PHOTO_SIZES: PhotoSize[] = ['full', 'small'];
+
+/** mediaPath must come from the media table, never from a request. */
+export function getPhotoFilePath(
+  dataDirectory: string,
+  mediaPath: string,
+  size: PhotoSize,
+): string {
+  const fileName = size === 'full' ? mediaPath : mediaPath.replace(/\.jpg$/, '.small.jpg');
+  return path.join(dataDirectory, 'media', fileName);
+}
+
+export async function writePhotoFiles(
+  dataDirectory: string,
+  mediaPath: string,
+  files: Record<PhotoSize, Buffer>,
+): Promise<void> {
+  for (const size of PHOTO_SIZES) {
+    const filePath = getPhotoFilePath(dataDirectory, mediaPath, size);
+    await mkdir(path.dirname(filePath), { recursive: true });
+    await writeFile(filePath, files[size], { flush: true });
+  }
+}
+
+export async function deletePhotoFiles(dataDirectory: string, mediaPath: string): Promise<void> {
+  for (const size of PHOTO_SIZES) {
+    await rm(getPhotoFilePath(dataDirectory, mediaPath, size), { force: true });
+  }
+}
