@@ -19,6 +19,17 @@ const config: ExpoConfig = {
   plugins: [
     'expo-router',
     'expo-font',
+    'expo-image',
+    [
+      'expo-image-picker',
+      {
+        cameraPermission:
+          'Palier uses the camera when you take a photo for a post, a message or your profile.',
+        photosPermission:
+          'Palier opens your photos when you choose one for a post, a message or your profile.',
+        microphonePermission: false,
+      },
+    ],
     'expo-localization',
     'expo-secure-store',
     [

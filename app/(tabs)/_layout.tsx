@@ -20,7 +20,7 @@ function createTabIcon(name: 'home' | 'chatbubbles' | 'people' | 'settings') {
 export default function TabsLayout() {
   const { t } = useTranslation();
   const unreadCount = useUnreadCount();
-  const { requestCount } = useAdminCounts();
+  const { requestCount, reportCount } = useAdminCounts();
   return (
     <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tabs.Screen
@@ -44,7 +44,7 @@ export default function TabsLayout() {
         options={{
           title: t('settings.title'),
           tabBarIcon: createTabIcon('settings'),
-          tabBarBadge: requestCount,
+          tabBarBadge: requestCount + reportCount,
         }}
       />
     </Tabs>

@@ -3,6 +3,7 @@ import { TabScreen } from '@/components/navigation/tab-screen';
 import { AccountSection } from '@/components/settings/account-section';
 import { BuildingSection } from '@/components/settings/building-section';
 import { LinkRow } from '@/components/settings/link-row';
+import { PrivacySection } from '@/components/settings/privacy-section';
 import { Avatar } from '@/components/ui/avatar';
 import { OfflineBanner } from '@/components/ui/banner';
 import { RowGroup } from '@/components/ui/card';
@@ -28,6 +29,7 @@ export default function SettingsScreen() {
           </RowGroup>
         )}
         <BuildingSection />
+        <PrivacySection />
         <AccountSection />
       </ScrollContent>
     </TabScreen>

@@ -29,7 +29,7 @@ export default function MembersScreen() {
             onRefresh={refetchMembers}
             ListHeaderComponent={
               <View className="gap-3 pb-3">
-                <InviteCard />
+                <InviteCard canRegenerate />
                 <JoinRequests />
                 <SectionHeading
                   title={t('members.residents')}

@@ -1,11 +1,16 @@
 import type { PlatformAdapters } from '@/platform/adapters';
+import { browserPhotos, loadBrowserPhotos } from './browser-photos';
+
+const photosLoaded = loadBrowserPhotos();
 
 export const browserAdapters: PlatformAdapters = {
   secureStorage: {
-    getItem: async (key) => localStorage.getItem(key),
+    // The app renders nothing until it has read the session, so this also waits for the photos.
+    getItem: (key) => photosLoaded.then(() => localStorage.getItem(key)),
     setItem: async (key, value) => localStorage.setItem(key, value),
     removeItem: async (key) => localStorage.removeItem(key),
   },
+  photos: browserPhotos,
   sharing: {
     shareText: async (text) => void prompt('Share', text),
   },

@@ -7,9 +7,11 @@ export const MAX_LENGTH = {
   addressLine: 160,
   postText: 2000,
   messageText: 4000,
+  reportReason: 280,
   searchQuery: 100,
 };
 
+export const MAX_POST_PHOTOS = 4;
 export const INVITE_CODE_LENGTH = 8;
 export const SIGN_IN_CODE_LENGTH = 8;
 export const RESEND_INTERVAL_SECONDS = 60;

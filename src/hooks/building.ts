@@ -21,3 +21,13 @@ export async function leaveBuilding(): Promise<void> {
   await buildingService.leaveBuilding();
   await refetchMe();
 }
+
+export async function editBuilding(request: BuildingRequest): Promise<void> {
+  await buildingService.editBuilding(request);
+  await refetchMe();
+}
+
+export async function regenerateInviteCode(): Promise<void> {
+  await buildingService.regenerateInviteCode();
+  await refetchMe();
+}

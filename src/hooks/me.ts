@@ -1,7 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { queryClient } from '@/api/query-client';
 import type { Me, ProfileRequest } from '@/api/schema';
+import { getAdapters } from '@/config/runtime';
 import { meService } from '@/services/me-service';
+import { mediaService } from '@/services/media-service';
 import { useUserId } from '@/state/session-store';
 import { clearPrivateData } from '@/storage/clear-private-data';
 
@@ -47,4 +49,16 @@ export async function saveProfile(profile: ProfileRequest): Promise<void> {
     ME_KEY,
     await reconcileMembership(await meService.updateProfile(profile)),
   );
+}
+
+/** Resolves to the path to save as avatarPath. */
+export async function uploadAvatar(
+  fileName: string,
+  onProgress: (fraction: number) => void,
+): Promise<string> {
+  try {
+    return (await mediaService.uploadPhoto(fileName, 'avatar', onProgress)).path;
+  } finally {
+    getAdapters().photos.deletePhoto(fileName);
+  }
 }

@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { fetchAllPages } from '@/api/pagination';
 import { BUILDING_KEY, queryClient } from '@/api/query-client';
-import type { Decision } from '@/api/schema';
+import type { Decision, Role } from '@/api/schema';
 import { memberService } from '@/services/member-service';
-import { useIsAdmin } from './me';
+import { refetchMe, useIsAdmin } from './me';
 
 const MEMBERS_KEY = [BUILDING_KEY, 'members'];
 
@@ -29,5 +29,17 @@ export function refetchMembers(): Promise<void> {
 
 export async function decideJoinRequest(membershipId: string, decision: Decision): Promise<void> {
   await memberService.decideJoinRequest(membershipId, decision);
+  await refetchMembers();
+}
+
+export async function removeMember(membershipId: string): Promise<void> {
+  await memberService.removeMember(membershipId);
+  await refetchMembers();
+}
+
+export async function setMemberRole(membershipId: string, role: Role): Promise<void> {
+  await memberService.setMemberRole(membershipId, role);
+  // First, so that the admin queries are disabled after stepping down.
+  await refetchMe();
   await refetchMembers();
 }

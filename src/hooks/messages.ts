@@ -1,10 +1,17 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
-import { flattenPages, pagingOptions, prependItem, type Pages } from '@/api/pagination';
-import { BUILDING_KEY, updateCachedData } from '@/api/query-client';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import {
+  flattenPages,
+  mapPages,
+  pagingOptions,
+  prependItem,
+  updateItem,
+  type Pages,
+} from '@/api/pagination';
+import { BUILDING_KEY, queryClient, updateCachedData } from '@/api/query-client';
 import type { Message } from '@/api/schema';
 import { conversationService } from '@/services/conversation-service';
 import { removeQueuedMessage } from '@/state/message-queue-store';
-import { cacheLastMessage } from './conversations';
+import { cacheLastMessage, refetchConversation } from './conversations';
 
 const getMessagesKey = (conversationId: string) => [BUILDING_KEY, 'messages', conversationId];
 
@@ -27,4 +34,36 @@ export function cacheNewMessage(message: Message): void {
   cacheLastMessage(message);
   // Removed last, so that the bubble is never absent from both the queue and the cache.
   removeQueuedMessage(message.id);
+}
+
+const getMessageKey = (messageId: string) => [BUILDING_KEY, 'message', messageId];
+
+/** Returns the target of a reply, from the loaded history if that holds it. */
+export function useQuotedMessage(conversationId: string, messageId: string): Message | undefined {
+  return useQuery({
+    queryKey: getMessageKey(messageId),
+    queryFn: () => conversationService.getMessage(messageId),
+    initialData() {
+      const pages = queryClient.getQueryData<Pages<Message>>(getMessagesKey(conversationId));
+      return pages && flattenPages(pages).find((message) => message.id === messageId);
+    },
+    // A copy from an invalidated history may be of a message that has since been deleted.
+    initialDataUpdatedAt() {
+      const history = queryClient.getQueryState(getMessagesKey(conversationId));
+      return history?.isInvalidated ? 0 : history?.dataUpdatedAt;
+    },
+  }).data;
+}
+
+export function cacheDeletedMessage(message: Message): void {
+  updateCachedData(getMessageKey(message.id), () => message);
+  updateCachedData<Pages<Message>>(getMessagesKey(message.conversationId), (pages) =>
+    mapPages(pages, (messages) => updateItem(messages, message.id, () => message)),
+  );
+  void refetchConversation(message.conversationId);
+}
+
+export async function deleteMessage(messageId: string): Promise<void> {
+  await conversationService.deleteMessage(messageId);
+  cacheDeletedMessage(await conversationService.getMessage(messageId));
 }

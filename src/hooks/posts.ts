@@ -1,18 +1,20 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { noop } from 'es-toolkit';
 import {
   flattenPages,
   keepFirstPage,
+  mapPages,
   pagingOptions,
   prependItem,
+  updateItem,
   type Pages,
 } from '@/api/pagination';
 import { BUILDING_KEY, queryClient, updateCachedData } from '@/api/query-client';
-import type { Post } from '@/api/schema';
+import type { Post, PostUpdate } from '@/api/schema';
 import { postService } from '@/services/post-service';
-import { usePostDraftStore } from '@/state/draft-stores';
 
 const FEED_KEY = [BUILDING_KEY, 'feed'];
+const getPostKey = (postId: string) => [BUILDING_KEY, 'post', postId];
 
 export function useFeedQuery() {
   return useInfiniteQuery({
@@ -20,6 +22,22 @@ export function useFeedQuery() {
     queryFn: ({ pageParam }) => postService.listFeed(pageParam),
     ...pagingOptions,
     select: flattenPages<Post>,
+  });
+}
+
+function findFeedPost(postId: string): Post | undefined {
+  const feeds = queryClient.getQueriesData<Pages<Post>>({ queryKey: FEED_KEY });
+  return feeds
+    .flatMap(([, data]) => (data ? flattenPages(data) : []))
+    .find((post) => post.id === postId);
+}
+
+export function usePostQuery(postId: string) {
+  return useQuery({
+    queryKey: getPostKey(postId),
+    queryFn: () => postService.getPost(postId),
+    initialData: () => findFeedPost(postId),
+    initialDataUpdatedAt: 0,
   });
 }
 
@@ -36,10 +54,37 @@ export function cacheNewPost(post: Post): void {
   updateCachedData<Pages<Post>>(FEED_KEY, (pages) => prependItem(pages, post));
 }
 
-export async function publishPostDraft(): Promise<void> {
-  const draft = usePostDraftStore.getState();
-  const id = draft.id ?? randomUUID();
-  usePostDraftStore.setState({ id });
-  cacheNewPost(await postService.publishPost({ id, text: draft.text }));
-  usePostDraftStore.setState(usePostDraftStore.getInitialState());
+function updateCachedPost(postId: string, update: (post: Post) => Post): void {
+  updateCachedData(getPostKey(postId), update);
+  updateCachedData<Pages<Post>>(FEED_KEY, (pages) =>
+    mapPages(pages, (posts) => updateItem(posts, postId, update)),
+  );
+}
+
+function cachePost(post: Post): void {
+  updateCachedPost(post.id, () => post);
+}
+
+export function evictPost(postId: string): void {
+  updateCachedData<Pages<Post>>(FEED_KEY, (pages) =>
+    mapPages(pages, (posts) => posts.filter((post) => post.id !== postId)),
+  );
+  queryClient.removeQueries({ queryKey: getPostKey(postId), type: 'inactive' });
+  // An open detail screen refetches the post, and so learns that it is gone.
+  void queryClient.invalidateQueries({ queryKey: getPostKey(postId) });
+}
+
+/** Refetches one post if it is cached. If that fails, the next reconnect refetches the feed. */
+export async function refetchPost(postId: string): Promise<void> {
+  if (!findFeedPost(postId) && !queryClient.getQueryState(getPostKey(postId))) return;
+  await postService.getPost(postId).then(cachePost, noop);
+}
+
+export async function editPost(postId: string, update: PostUpdate): Promise<void> {
+  cachePost(await postService.editPost(postId, update));
+}
+
+export async function deletePost(postId: string): Promise<void> {
+  await postService.deletePost(postId);
+  evictPost(postId);
 }

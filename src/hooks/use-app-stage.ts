@@ -1,4 +1,4 @@
-import { router, type Href } from 'expo-router';
+import { router, useNavigation, type Href } from 'expo-router';
 import { useOnboardingStore } from '@/state/onboarding-store';
 import { useUserId } from '@/state/session-store';
 import { useMeQuery } from './me';
@@ -31,5 +31,11 @@ export function useAppStage(): keyof typeof HOME_ROUTES {
 /** Returns a function that closes the screen, even if a deep link opened it with no history. */
 export function useGoBack(): () => void {
   const homeRoute = HOME_ROUTES[useAppStage()];
-  return () => (router.canGoBack() ? router.back() : router.replace(homeRoute));
+  const navigation = useNavigation();
+  return () => {
+    // After a slow request or a second tap, another screen can be on top.
+    if (!navigation.isFocused()) return;
+    if (router.canGoBack()) router.back();
+    else router.replace(homeRoute);
+  };
 }

@@ -3,6 +3,7 @@ import type { Session } from '@/api/schema';
 import { getAdapters } from '@/config/runtime';
 import { startRealtime, stopRealtime } from '@/realtime/connection';
 import { authService } from '@/services/auth-service';
+import { meService } from '@/services/me-service';
 import { useDataOwnerStore, useSessionStore } from '@/state/session-store';
 import { clearPrivateData } from '@/storage/clear-private-data';
 
@@ -41,7 +42,7 @@ export async function expireSession(): Promise<void> {
   await clearPrivateData('session');
 }
 
-export async function endSession(): Promise<void> {
+async function endSession(): Promise<void> {
   await deactivateSession();
   await clearPrivateData('account');
 }
@@ -51,5 +52,18 @@ export async function signOut(): Promise<void> {
   stopRealtime();
   // Offline, the token is only discarded here, and the server expires the unused session.
   await authService.deleteSession().catch(noop);
+  await endSession();
+}
+
+export async function deleteAccount(): Promise<void> {
+  // The server closes the socket before it responds, which would look like an expired session.
+  stopRealtime();
+  try {
+    await meService.deleteAccount();
+  } catch (error) {
+    const sessionToken = useSessionStore.getState().session?.sessionToken;
+    if (sessionToken) startRealtime(sessionToken);
+    throw error;
+  }
   await endSession();
 }

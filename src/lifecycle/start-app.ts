@@ -1,5 +1,6 @@
 import { setAccessErrorHandlers } from '@/api/http-client';
 import { refetchMe } from '@/hooks/me';
+import { deleteUnusedPhotos } from '@/storage/local-photos';
 import { hydrateStores } from '@/storage/persisted-store';
 import { watchDeviceState } from './device-state';
 import { expireSession, restoreSession } from './session';
@@ -10,4 +11,5 @@ export async function startApp(): Promise<void> {
   watchDeviceState();
   await hydrateStores();
   await restoreSession();
+  deleteUnusedPhotos();
 }

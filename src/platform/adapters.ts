@@ -8,8 +8,27 @@ export interface SharingAdapter {
   shareText(text: string): Promise<void>;
 }
 
+export type PhotoSource = 'gallery' | 'camera';
+
+/**
+ * Holds picked photos until they are uploaded. A photo is identified by its file name, because
+ * the path of the app's directory changes with each update on iOS.
+ */
+export interface PhotoAdapter {
+  /** Resolves to the file names of the resized copies, which is empty if the user cancels. */
+  pickPhotos(source: PhotoSource, maxCount: number): Promise<string[] | 'denied'>;
+  getUri(fileName: string): string;
+  /** Rejects if the file no longer exists. */
+  createUploadPart(fileName: string): Promise<Blob>;
+  deleteAllExcept(fileNames: string[]): void;
+  deletePhoto(fileName: string): void;
+  /** Erases the downloaded photos. */
+  clearImageCache(): Promise<void>;
+}
+
 /** The capabilities that only a phone has. An entry point passes them to createApp. */
 export interface PlatformAdapters {
   secureStorage: SecureStorageAdapter;
   sharing: SharingAdapter;
+  photos: PhotoAdapter;
 }

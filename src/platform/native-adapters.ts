@@ -1,5 +1,6 @@
 import type { PlatformAdapters } from './adapters';
+import { photos } from './native/photos';
 import { secureStorage } from './native/secure-storage';
 import { sharing } from './native/sharing';
 
-export const nativeAdapters: PlatformAdapters = { secureStorage, sharing };
+export const nativeAdapters: PlatformAdapters = { secureStorage, sharing, photos };

@@ -2,13 +2,18 @@ import { BUILDING_KEY, queryClient } from '@/api/query-client';
 import type { ServerEventHandlers } from '@/api/socket-client';
 import { cacheReadReceipt } from '@/hooks/conversations';
 import { refetchMe } from '@/hooks/me';
-import { cacheNewMessage } from '@/hooks/messages';
-import { cacheNewPost } from '@/hooks/posts';
+import { cacheDeletedMessage, cacheNewMessage } from '@/hooks/messages';
+import { cacheNewPost, evictPost, refetchPost } from '@/hooks/posts';
+import { refetchReports } from '@/hooks/reports';
 
 export const eventHandlers: ServerEventHandlers = {
   'message:new': cacheNewMessage,
   'message:read': cacheReadReceipt,
+  'message:deleted': cacheDeletedMessage,
   'post:new': cacheNewPost,
+  'post:updated': ({ postId }) => refetchPost(postId),
+  'post:deleted': ({ postId }) => evictPost(postId),
+  'reports:changed': refetchReports,
   'me:changed': refetchMe,
   // Most of the building's lists embed names and avatars.
   'members:changed': () => queryClient.invalidateQueries({ queryKey: [BUILDING_KEY] }),

@@ -1,14 +1,13 @@
 import { randomUUID } from 'expo-crypto';
 import { ApiError, hasErrorCode, isTransientError } from '@/api/api-error';
 import { isSocketConnected } from '@/api/socket-client';
-import { cacheNewMessage } from '@/hooks/messages';
-import { conversationService } from '@/services/conversation-service';
 import {
   appendQueuedMessage,
   updateQueuedMessage,
   useMessageQueueStore,
   type QueuedMessage,
 } from '@/state/message-queue-store';
+import { deliverMessage } from './deliver-message';
 
 const MIN_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
@@ -70,12 +69,6 @@ async function flushConversation(conversationId: string): Promise<void> {
     sendingConversationIds.delete(conversationId);
   }
   void flushConversation(conversationId);
-}
-
-/** Reuses the queued id, so that the server deduplicates a retry after a lost acknowledgement. */
-async function deliverMessage({ id, conversationId, text }: QueuedMessage): Promise<void> {
-  const { message } = await conversationService.sendMessage({ id, conversationId, text });
-  cacheNewMessage(message);
 }
 
 function scheduleRetry(error: unknown): void {

@@ -3,6 +3,8 @@ import type { BuildingRequest } from '@/api/schema';
 
 export const buildingService = {
   createBuilding: (body: BuildingRequest) => callApi('post', '/buildings', { body }),
+  editBuilding: (body: BuildingRequest) => callApi('put', '/building', { body }),
+  regenerateInviteCode: () => callApi('post', '/building/invite-code', {}),
   createJoinRequest: (inviteCode: string) => callApi('post', '/join', { body: { inviteCode } }),
   leaveBuilding: () => callApi('delete', '/me/membership', {}),
 };

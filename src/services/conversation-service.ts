@@ -9,6 +9,8 @@ export const conversationService = {
   openConversation: (userId: string) => callApi('post', '/conversations', { body: { userId } }),
   listMessages: (id: string, cursor: Cursor) =>
     callApi('get', '/conversations/{id}/messages', { path: { id }, query: { cursor } }),
+  getMessage: (id: string) => callApi('get', '/messages/{id}', { path: { id } }),
+  deleteMessage: (id: string) => callApi('delete', '/messages/{id}', { path: { id } }),
   sendMessage: (request: MessageRequest) => emitEvent('message:send', request),
   sendReadMark: (request: ReadRequest) => emitEvent('message:read', request),
 };

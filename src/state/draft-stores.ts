@@ -1,18 +1,48 @@
+import { omit } from 'es-toolkit';
+import type { PostRequest } from '@/api/schema';
 import { createPersistedStore } from '@/storage/persisted-store';
 
+/** A picked photo that is not part of a stored post or message yet. */
+export interface LocalPhoto {
+  fileName: string;
+  /** Set after the upload, so that a retry skips it. */
+  uploadedPath?: string;
+}
+
 export interface PostDraft {
-  /** Assigned on the first attempt to publish, and reused so that a retry cannot post twice. */
-  id: string | null;
+  /** The last attempt to publish. The server may have stored it although no response arrived. */
+  lastRequest: PostRequest | null;
   text: string;
+  photos: LocalPhoto[];
 }
 
 export const usePostDraftStore = createPersistedStore<PostDraft>('post-draft', {
-  id: null,
+  lastRequest: null,
   text: '',
+  photos: [],
 });
 
-/** Unsent text, by conversation id. */
-export const useMessageDraftStore = createPersistedStore<Partial<Record<string, string>>>(
+export interface MessageDraft {
+  text?: string;
+  localPhoto?: LocalPhoto;
+  replyToMessageId?: string;
+}
+
+/** The unsent input of each chat, by conversation id. */
+export const useMessageDraftStore = createPersistedStore<Partial<Record<string, MessageDraft>>>(
   'message-drafts',
   {},
 );
+
+export function updateMessageDraft(conversationId: string, changes: MessageDraft): void {
+  useMessageDraftStore.setState((drafts) => ({
+    [conversationId]: { ...drafts[conversationId], ...changes },
+  }));
+}
+
+/** Removes the draft of a conversation, and returns it. */
+export function takeMessageDraft(conversationId: string): MessageDraft | undefined {
+  const drafts = useMessageDraftStore.getState();
+  useMessageDraftStore.setState(omit(drafts, [conversationId]), true);
+  return drafts[conversationId];
+}

@@ -1,10 +1,11 @@
 import type { ClientErrorCode } from '@/api/api-error';
+import { getAdapters } from '@/config/runtime';
 import { createPersistedStore } from '@/storage/persisted-store';
+import type { MessageDraft } from './draft-stores';
 
-export interface QueuedMessage {
+export interface QueuedMessage extends MessageDraft {
   id: string;
   conversationId: string;
-  text: string;
   createdAt: string;
   /** Set once the server has refused the message. */
   errorCode?: ClientErrorCode;
@@ -34,7 +35,10 @@ export function updateQueuedMessage(id: string, changes: Partial<QueuedMessage>)
 }
 
 export function removeQueuedMessage(id: string): void {
-  if (!findQueuedMessage(id)) return;
+  const removedMessage = findQueuedMessage(id);
+  if (!removedMessage) return;
+  if (removedMessage.localPhoto)
+    getAdapters().photos.deletePhoto(removedMessage.localPhoto.fileName);
   useMessageQueueStore.setState(({ messages }) => ({
     messages: messages.filter((message) => message.id !== id),
   }));

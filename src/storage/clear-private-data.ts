@@ -1,8 +1,10 @@
 import { BUILDING_KEY, queryClient } from '@/api/query-client';
+import { getAdapters } from '@/config/runtime';
 import { useMessageDraftStore, usePostDraftStore } from '@/state/draft-stores';
 import { useMessageQueueStore } from '@/state/message-queue-store';
 import { closeSheet } from '@/state/overlay-store';
 import { useReadMarkStore } from '@/state/read-mark-store';
+import { deleteUnusedPhotos } from './local-photos';
 import { resetStore } from './persisted-store';
 
 /**
@@ -16,10 +18,14 @@ export async function clearPrivateData(
 ): Promise<void> {
   closeSheet();
   queryClient.removeQueries({ queryKey: endedScope === 'building' ? [BUILDING_KEY] : [] });
-  if (endedScope === 'session') return;
+  if (endedScope !== 'session') clearUnsentData();
+  await getAdapters().photos.clearImageCache();
+}
 
+function clearUnsentData(): void {
   resetStore(useMessageQueueStore);
   resetStore(useReadMarkStore);
   resetStore(useMessageDraftStore);
   resetStore(usePostDraftStore);
+  deleteUnusedPhotos();
 }

@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 import type { ClientErrorCode } from '@/api/api-error';
-import type { Message } from '@/api/schema';
+import type { Message, Photo } from '@/api/schema';
+import type { LocalPhoto } from '@/state/draft-stores';
 import type { QueuedMessage } from '@/state/message-queue-store';
 
 const GROUP_INTERVAL_MS = 5 * 60_000;
@@ -9,7 +10,10 @@ const GROUP_INTERVAL_MS = 5 * 60_000;
 export interface ChatMessage {
   id: string;
   conversationId: string;
-  text: string | null;
+  text?: string | null;
+  photo?: Photo | null;
+  localPhoto?: LocalPhoto;
+  replyToMessageId?: string | null;
   createdAt: string;
   isOwn: boolean;
   isDeleted: boolean;

@@ -26,5 +26,11 @@ export function showAccountMenu(user: User): void {
       onPress: () => router.navigate('/account/profile'),
     },
     { icon: 'log-out', title: t('account.signOut'), subtitle: user.email, onPress: confirmSignOut },
+    {
+      icon: 'trash',
+      title: t('deleteAccount.title'),
+      isDestructive: true,
+      onPress: () => router.navigate('/account/delete'),
+    },
   ]);
 }

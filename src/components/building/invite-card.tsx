@@ -3,15 +3,17 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Gradient } from '@/components/ui/gradient';
 import { Icon } from '@/components/ui/icon';
+import { showConfirmation } from '@/components/ui/sheets';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { getAdapters } from '@/config/runtime';
+import { regenerateInviteCode } from '@/hooks/building';
 import { useBuilding } from '@/hooks/me';
 import { CARD_GRADIENT } from '@/theme/artwork';
 import { copyText } from '@/utils/clipboard';
 import { formatInviteCode } from '@/utils/text';
 
-export function InviteCard() {
+export function InviteCard({ canRegenerate }: { canRegenerate?: boolean }) {
   const { t } = useTranslation();
   const building = useBuilding();
   if (!building?.inviteCode) return null;
@@ -20,6 +22,14 @@ export function InviteCard() {
   const code = formatInviteCode(inviteCode);
   const shareInvitation = () =>
     getAdapters().sharing.shareText(t('invite.shareText', { building: name, code }));
+
+  const confirmRegeneration = () =>
+    showConfirmation({
+      title: t('invite.regenerateTitle'),
+      message: t('invite.regenerateMessage'),
+      confirmLabel: t('invite.regenerateConfirm'),
+      onConfirm: regenerateInviteCode,
+    });
 
   return (
     <Gradient colors={CARD_GRADIENT} className="gap-2 rounded-card p-4">
@@ -45,6 +55,15 @@ export function InviteCard() {
           label={t('invite.share')}
           onPress={shareInvitation}
         />
+        {canRegenerate && (
+          <Button
+            isCompact
+            variant="onGradient"
+            icon="refresh"
+            label={t('invite.regenerate')}
+            onPress={confirmRegeneration}
+          />
+        )}
       </View>
     </Gradient>
   );

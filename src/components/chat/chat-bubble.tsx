@@ -1,6 +1,8 @@
 import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { LocalImage } from '@/components/photos/local-photo';
+import { getListAspectRatio, PhotoTile } from '@/components/photos/photo-tile';
 import { Icon } from '@/components/ui/icon';
 import { LinkedText } from '@/components/ui/linked-text';
 import { Text } from '@/components/ui/text';
@@ -10,38 +12,50 @@ import { formatDate } from '@/utils/dates';
 import { getMessagePreview } from '@/utils/message-preview';
 import { joinLabels } from '@/utils/text';
 import { showMessageMenu } from './message-menu';
+import { MessageQuote } from './message-quote';
+import { MessageTime } from './message-time';
 
-const STATUS_ICONS = {
-  sending: 'time-outline',
-  sent: 'checkmark',
-  read: 'checkmark-done',
-  failed: 'alert-circle',
-} as const;
+interface ChatBubbleProps {
+  row: ChatRow;
+  neighborName: string;
+}
 
-/** No-break spaces that keep the end of the last line free for the time and the status. */
-const getTimeSpacer = (isOwn: boolean) => ` ${'\u00A0'.repeat(isOwn ? 13 : 9)}`;
+/** No-break spaces that keep the end of the last line free for MessageTime. */
+const getTimeSpacer = (isOwn: boolean) => ` ${'\u00A0'.repeat(isOwn ? 12 : 8)}`;
 
-export function ChatBubble({ row, neighborName }: { row: ChatRow; neighborName: string }) {
+function getBubbleShape({ isOwn, continuesPrevious, continuesInNext }: ChatRow): string {
+  return clsx(
+    'max-w-[82%] rounded-bubble',
+    isOwn ? 'self-end' : 'self-start',
+    continuesPrevious && (isOwn ? 'rounded-tr-md' : 'rounded-tl-md'),
+    continuesInNext && (isOwn ? 'rounded-br-md' : 'rounded-bl-md'),
+  );
+}
+
+function TextBubble({ row, neighborName }: ChatBubbleProps) {
   const { t } = useTranslation();
-  const { isOwn, status } = row;
-  const time = formatDate(row.createdAt, 'time');
+  const { isOwn, conversationId, replyToMessageId } = row;
   return (
     <Touchable
       accessibilityLabel={joinLabels(
         isOwn ? t('people.you') : neighborName,
+        replyToMessageId && t('chat.reply'),
         getMessagePreview(row),
-        time,
-        isOwn && t(`chat.status.${status}`),
+        formatDate(row.createdAt, 'time'),
+        isOwn && t(`chat.status.${row.status}`),
       )}
       onLongPress={() => showMessageMenu(row)}
       onPress={() => showMessageMenu(row)}
-      className={clsx(
-        'max-w-[82%] rounded-bubble px-3.5 py-2',
-        isOwn ? 'self-end bg-primary' : 'self-start bg-input',
-        row.continuesPrevious && (isOwn ? 'rounded-tr-md' : 'rounded-tl-md'),
-        row.continuesInNext && (isOwn ? 'rounded-br-md' : 'rounded-bl-md'),
-      )}
+      className={clsx(getBubbleShape(row), 'px-3.5 py-2', isOwn ? 'bg-primary' : 'bg-input')}
     >
+      {replyToMessageId ? (
+        <MessageQuote
+          conversationId={conversationId}
+          messageId={replyToMessageId}
+          neighborName={neighborName}
+          isOnPrimary={isOwn}
+        />
+      ) : null}
       <LinkedText
         text={row.text ?? ''}
         color={isOwn ? 'on-primary' : 'foreground'}
@@ -49,18 +63,59 @@ export function ChatBubble({ row, neighborName }: { row: ChatRow; neighborName: 
       >
         {getTimeSpacer(isOwn)}
       </LinkedText>
-      <View className="absolute bottom-2 right-3 flex-row items-center gap-1">
-        <Text variant="micro" color={isOwn ? 'on-primary' : 'foreground-tertiary'}>
-          {time}
-        </Text>
-        {isOwn && (
-          <Icon
-            name={STATUS_ICONS[status]}
-            color={status === 'read' ? 'accent' : 'on-primary'}
-            size={14}
-          />
-        )}
-      </View>
+      <MessageTime message={row} />
     </Touchable>
+  );
+}
+
+function PhotoBubble({ row, showsTime }: { row: ChatRow; showsTime: boolean }) {
+  const { photo, localPhoto } = row;
+  return (
+    <View
+      className={clsx(getBubbleShape(row), 'w-60 overflow-hidden bg-input')}
+      style={{ aspectRatio: photo ? getListAspectRatio(photo) : 4 / 3 }}
+    >
+      {photo && <PhotoTile photos={[photo]} index={0} onLongPress={() => showMessageMenu(row)} />}
+      {localPhoto && <LocalImage photo={localPhoto} />}
+      {showsTime && <MessageTime isOnPhoto message={row} />}
+    </View>
+  );
+}
+
+export function ChatBubble({ row, neighborName }: ChatBubbleProps) {
+  const { t } = useTranslation();
+  if (row.isDeleted) {
+    return (
+      <View
+        className={clsx(
+          getBubbleShape(row),
+          'flex-row items-center gap-1.5 border border-divider px-3.5 py-2.5',
+        )}
+      >
+        <Icon name="ban-outline" color="foreground-tertiary" size={15} />
+        <Text variant="caption" color="foreground-tertiary" className="shrink">
+          {t('chat.deleted')}
+        </Text>
+      </View>
+    );
+  }
+
+  const hasPhoto = Boolean(row.photo ?? row.localPhoto);
+  const hasText = Boolean(row.text || row.replyToMessageId);
+  return (
+    <View className="gap-[3px]">
+      {hasPhoto && (
+        <PhotoBubble
+          row={{ ...row, continuesInNext: hasText || row.continuesInNext }}
+          showsTime={!hasText}
+        />
+      )}
+      {hasText && (
+        <TextBubble
+          row={{ ...row, continuesPrevious: hasPhoto || row.continuesPrevious }}
+          neighborName={neighborName}
+        />
+      )}
+    </View>
   );
 }

@@ -3,35 +3,41 @@ import { View } from 'react-native';
 import type { Conversation } from '@/api/schema';
 import { openProfile } from '@/components/directory/resident-row';
 import { StackHeader } from '@/components/navigation/stack-header';
-import { Avatar } from '@/components/ui/avatar';
-import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
-import { getPersonName, getProfile } from '@/utils/people';
+import { getBlockItem } from '@/components/profile/block-item';
+import { PersonLink } from '@/components/profile/person-link';
+import { IconButton } from '@/components/ui/icon-button';
+import { showMenu } from '@/components/ui/sheets';
+import { useIsBlocked } from '@/hooks/blocks';
+import { getProfile } from '@/utils/people';
 
 export function ChatHeader({ conversation }: { conversation: Conversation }) {
   const { t } = useTranslation();
   const profile = getProfile(conversation.neighbor);
+  const isBlocked = useIsBlocked(profile?.userId);
   return (
     <View className="border-b border-divider">
       <StackHeader>
-        <Touchable
-          accessibilityRole="button"
-          disabled={!profile}
-          onPress={() => profile && openProfile(profile.userId)}
-          className="flex-1 flex-row items-center gap-3"
-        >
-          <Avatar profile={profile} />
-          <View className="flex-1">
-            <Text variant="name" numberOfLines={1}>
-              {getPersonName(conversation.neighbor)}
-            </Text>
-            {profile && (
-              <Text variant="caption" color="foreground-tertiary" numberOfLines={1}>
-                {t('people.apartment', { label: profile.apartmentLabel })}
-              </Text>
-            )}
-          </View>
-        </Touchable>
+        <PersonLink
+          person={conversation.neighbor}
+          details={profile && t('people.apartment', { label: profile.apartmentLabel })}
+          numberOfLines={1}
+        />
+        {profile && (
+          <IconButton
+            icon="ellipsis-horizontal"
+            label={t('common.options')}
+            onPress={() =>
+              showMenu(profile.displayName, [
+                {
+                  icon: 'person',
+                  title: t('chat.viewProfile'),
+                  onPress: () => openProfile(profile.userId),
+                },
+                getBlockItem(profile, isBlocked),
+              ])
+            }
+          />
+        )}
       </StackHeader>
     </View>
   );

@@ -4,13 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { ErrorText } from '@/components/ui/error-text';
+import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
 import { useNow } from '@/hooks/use-now';
 import { retryMessage } from '@/realtime/message-queue';
 import { removeQueuedMessage } from '@/state/message-queue-store';
+import { useUploadProgressStore } from '@/state/upload-progress-store';
 import type { ChatRow } from '@/utils/chat-rows';
 import { formatDay } from '@/utils/dates';
 import { ChatBubble } from './chat-bubble';
+import { isStoredMessage, startReply } from './message-menu';
+import { ReplySwipe } from './reply-swipe';
 
 function DayDivider({ date }: { date: string }) {
   const now = useNow();
@@ -41,6 +45,14 @@ function UnreadDivider() {
 
 function DeliveryStatus({ row }: { row: ChatRow }) {
   const { t } = useTranslation();
+  const uploadedFraction = useUploadProgressStore((fractions) => fractions[row.id]);
+  if (row.status === 'sending' && uploadedFraction !== undefined) {
+    return (
+      <View className="w-60 max-w-[82%] self-end py-1">
+        <ProgressBar label={t('photos.uploading')} fraction={uploadedFraction} />
+      </View>
+    );
+  }
   if (row.errorCode) {
     return (
       <View className="items-end gap-1.5 py-1">
@@ -92,7 +104,13 @@ export const MessageRow = memo(function MessageRow({
 }) {
   return (
     <View className="px-4">
-      <ChatBubble row={row} neighborName={neighborName} />
+      <ReplySwipe
+        isOwn={row.isOwn}
+        isEnabled={isStoredMessage(row)}
+        onReply={() => startReply(row)}
+      >
+        <ChatBubble row={row} neighborName={neighborName} />
+      </ReplySwipe>
       <DeliveryStatus row={row} />
     </View>
   );

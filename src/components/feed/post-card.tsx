@@ -1,14 +1,16 @@
-import { useRecyclingState } from '@shopify/flash-list';
 import { isEqual } from 'es-toolkit';
+import { router } from 'expo-router';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Post } from '@/api/schema';
+import { PhotoGrid } from '@/components/photos/photo-grid';
 import { Card } from '@/components/ui/card';
 import { LinkedText } from '@/components/ui/linked-text';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { PostAuthor } from './post-author';
+import { PostMenuButton } from './post-menu-button';
 
 const PREVIEW_LINE_COUNT = 6;
 const LONG_TEXT_LENGTH = 400;
@@ -18,20 +20,28 @@ const isLongText = (text: string) =>
 
 export const PostCard = memo(function PostCard({ post }: { post: Post }) {
   const { t } = useTranslation();
-  const [isTruncated, setIsTruncated] = useRecyclingState(isLongText(post.text), [post.id]);
+  const isTruncated = isLongText(post.text);
+  const openPost = () => router.navigate(`/posts/${post.id}`);
   return (
     <Card role="article">
-      <View className="flex-row">
+      <View className="-mr-2 flex-row items-center">
         <PostAuthor post={post} />
+        <PostMenuButton post={post} variant="plain" />
       </View>
-      <LinkedText text={post.text} numberOfLines={isTruncated ? PREVIEW_LINE_COUNT : undefined} />
-      {isTruncated && (
-        <Touchable accessibilityRole="button" hitSlop={14} onPress={() => setIsTruncated(false)}>
-          <Text variant="label" color="link">
-            {t('post.readMore')}
-          </Text>
+      {post.text !== '' && (
+        <Touchable accessibilityRole="link" onPress={openPost} className="gap-1">
+          <LinkedText
+            text={post.text}
+            numberOfLines={isTruncated ? PREVIEW_LINE_COUNT : undefined}
+          />
+          {isTruncated && (
+            <Text variant="label" color="link">
+              {t('post.readMore')}
+            </Text>
+          )}
         </Touchable>
       )}
+      <PhotoGrid photos={post.photos} />
     </Card>
   );
 }, isEqual);

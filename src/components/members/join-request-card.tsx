@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { JoinRequest } from '@/api/schema';
-import { Avatar } from '@/components/ui/avatar';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
+import { ButtonPair } from '@/components/ui/button-pair';
 import { Card } from '@/components/ui/card';
+import { PersonSummary } from '@/components/ui/person-summary';
 import { showConfirmation } from '@/components/ui/sheets';
-import { Text } from '@/components/ui/text';
 import { decideJoinRequest } from '@/hooks/members';
 import { useNow } from '@/hooks/use-now';
 import { showToast } from '@/state/overlay-store';
@@ -35,18 +35,16 @@ export function JoinRequestCard({ request }: { request: JoinRequest }) {
 
   return (
     <Card>
-      <View accessible className="flex-row items-center gap-3">
-        <Avatar profile={request} />
-        <View className="flex-1">
-          <Text variant="name">{name}</Text>
-          <Text variant="caption" color="foreground-tertiary">
-            {joinDetails(
-              request.apartmentLabel,
-              request.email,
-              formatAge(request.requestedAt, now),
-            )}
-          </Text>
-        </View>
+      <View accessible>
+        <PersonSummary
+          profile={request}
+          name={name}
+          details={joinDetails(
+            request.apartmentLabel,
+            request.email,
+            formatAge(request.requestedAt, now),
+          )}
+        />
       </View>
       {request.previousStatus && (
         <Banner
@@ -55,21 +53,19 @@ export function JoinRequestCard({ request }: { request: JoinRequest }) {
           message={t(`members.previously.${request.previousStatus}`)}
         />
       )}
-      <View className="flex-row flex-wrap gap-2">
+      <ButtonPair>
         <Button
-          className="min-w-[45%] grow"
           label={t('members.approve')}
           accessibilityLabel={joinLabels(t('members.approve'), name)}
           onPress={approveRequest}
         />
         <Button
-          className="min-w-[45%] grow"
           variant="destructive"
           label={t('members.reject')}
           accessibilityLabel={joinLabels(t('members.reject'), name)}
           onPress={confirmRejection}
         />
-      </View>
+      </ButtonPair>
     </Card>
   );
 }

@@ -42,17 +42,34 @@ export function RootNavigator() {
       <Stack.Protected guard={stage === 'approved'}>
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="posts/new" options={slideUpOptions} />
-        <Stack.Screen name="chats/[conversationId]" />
+        <Stack.Screen name="posts/[postId]/index" />
+        <Stack.Screen name="posts/[postId]/edit" />
+        <Stack.Screen
+          name="photos"
+          options={{
+            animation: isMotionReduced ? 'none' : 'fade',
+            animationDuration: 200,
+            gestureEnabled: false,
+          }}
+        />
+        {/* A full-screen back gesture would take the swipe that replies to a message. */}
+        <Stack.Screen name="chats/[conversationId]" options={{ fullScreenGestureEnabled: false }} />
         <Stack.Screen name="chats/new" />
         <Stack.Screen name="residents/[userId]" />
+        <Stack.Screen name="account/blocked" />
         <Stack.Screen name="building/invite" />
         <Stack.Protected guard={isAdmin}>
           <Stack.Screen name="building/members" />
+          <Stack.Screen name="building/reports" />
+          <Stack.Screen name="building/settings" />
         </Stack.Protected>
       </Stack.Protected>
 
       <Stack.Protected guard={isSignedIn && stage !== 'noProfile'}>
         <Stack.Screen name="account/profile" />
+      </Stack.Protected>
+      <Stack.Protected guard={isSignedIn}>
+        <Stack.Screen name="account/delete" />
       </Stack.Protected>
       <Stack.Protected guard={!isSignedIn}>
         <Stack.Screen name="auth/verify" />

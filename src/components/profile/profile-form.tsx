@@ -1,10 +1,8 @@
-import type { PropsWithChildren } from 'react';
+import { useState, type PropsWithChildren } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { User } from '@/api/schema';
 import { useDiscardConfirmation } from '@/components/navigation/use-discard-confirmation';
-import { Avatar } from '@/components/ui/avatar';
 import { RowGroup } from '@/components/ui/card';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { FormContent } from '@/components/ui/screen';
@@ -13,6 +11,7 @@ import { SwitchRow } from '@/components/ui/switch-row';
 import { MAX_LENGTH } from '@/config/limits';
 import { saveProfile } from '@/hooks/me';
 import { useFormSubmit } from '@/hooks/use-form-submit';
+import { AvatarField } from './avatar-field';
 
 interface ProfileFormProps extends PropsWithChildren {
   user: User;
@@ -33,6 +32,7 @@ export function ProfileForm({ user, submitLabel, onSaved, children }: ProfileFor
     },
   });
   const { control } = form;
+  const [isUploading, setIsUploading] = useState(false);
   const [displayName, avatarPath, showEmail] = useWatch({
     control,
     name: ['displayName', 'avatarPath', 'showEmail'],
@@ -41,11 +41,16 @@ export function ProfileForm({ user, submitLabel, onSaved, children }: ProfileFor
   useDiscardConfirmation(form);
 
   return (
-    <FormContent footer={<SubmitButton label={submitLabel} submission={submission} />}>
+    <FormContent
+      footer={<SubmitButton label={submitLabel} submission={submission} isDisabled={isUploading} />}
+    >
       {children}
-      <View className="items-center">
-        <Avatar size={112} profile={{ userId: user.id, displayName, avatarPath }} />
-      </View>
+      <AvatarField
+        profile={{ userId: user.id, displayName, avatarPath }}
+        isUploading={isUploading}
+        onUploadingChange={setIsUploading}
+        onChange={(path) => form.setValue('avatarPath', path, { shouldDirty: true })}
+      />
       <FormTextField
         control={control}
         name="displayName"

@@ -6,13 +6,19 @@ import { Button } from '@/components/ui/button';
 import { RowGroup } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { ScrollContent } from '@/components/ui/screen';
+import { useIsBlocked } from '@/hooks/blocks';
+import { useIsAdmin } from '@/hooks/me';
 import { useUserId } from '@/state/session-store';
 import { openUrl } from '@/utils/links';
+import { AdminActions } from './admin-actions';
+import { getBlockItem } from './block-item';
 import { ProfileCard } from './profile-card';
 
 export function ProfileView({ resident }: { resident: Resident }) {
   const { t } = useTranslation();
   const isSelf = useUserId() === resident.userId;
+  const isAdmin = useIsAdmin();
+  const isBlocked = useIsBlocked(resident.userId);
   return (
     <ScrollContent>
       <ProfileCard resident={resident} />
@@ -39,6 +45,12 @@ export function ProfileView({ resident }: { resident: Resident }) {
           />
         </RowGroup>
       )}
+      {!isSelf && (
+        <RowGroup>
+          <ListRow {...getBlockItem(resident, isBlocked)} />
+        </RowGroup>
+      )}
+      {!isSelf && isAdmin && <AdminActions resident={resident} />}
     </ScrollContent>
   );
 }

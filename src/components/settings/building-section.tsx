@@ -7,7 +7,7 @@ import { LinkRow } from './link-row';
 export function BuildingSection() {
   const { t } = useTranslation();
   const isAdmin = useIsAdmin();
-  const { requestCount } = useAdminCounts();
+  const { requestCount, reportCount } = useAdminCounts();
   return (
     <RowSection title={t('settings.building')}>
       {isAdmin && (
@@ -17,6 +17,17 @@ export function BuildingSection() {
           count={requestCount}
           href="/building/members"
         />
+      )}
+      {isAdmin && (
+        <LinkRow
+          icon="flag"
+          title={t('reports.title')}
+          count={reportCount}
+          href="/building/reports"
+        />
+      )}
+      {isAdmin && (
+        <LinkRow icon="business" title={t('building.settings')} href="/building/settings" />
       )}
       <LinkRow icon="person-add" title={t('invite.title')} href="/building/invite" />
     </RowSection>

@@ -5,11 +5,14 @@ import { AVATAR_GRADIENTS } from '@/theme/artwork';
 import { getInitials } from '@/utils/people';
 import { Gradient } from './gradient';
 import { Icon } from './icon';
+import { RemoteImage } from './remote-image';
 import { Text } from './text';
+
+export type AvatarProfile = Pick<Resident, 'userId' | 'displayName' | 'avatarPath'>;
 
 interface AvatarProps {
   /** Without a profile, the avatar is anonymous. */
-  profile: Pick<Resident, 'userId' | 'displayName' | 'avatarPath'> | undefined;
+  profile: AvatarProfile | undefined;
   size?: 36 | 44 | 50 | 112;
 }
 
@@ -50,6 +53,7 @@ export function Avatar({ profile, size = 44 }: AvatarProps) {
       ) : (
         <Icon name="person" color="on-primary" size={size * 0.45} />
       )}
+      {profile.avatarPath !== null && <RemoteImage path={profile.avatarPath} />}
     </Gradient>
   );
 }

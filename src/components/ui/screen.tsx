@@ -46,7 +46,10 @@ export function ScrollContent({
 }
 
 /** Keeps the focused field and footer above the keyboard. */
-export function FormContent({ footer, children }: PropsWithChildren<{ footer: ReactNode }>) {
+export function KeyboardAwareContent({
+  footer,
+  children,
+}: PropsWithChildren<{ footer: ReactNode }>) {
   const { bottom } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   return (
@@ -58,16 +61,21 @@ export function FormContent({ footer, children }: PropsWithChildren<{ footer: Re
         <View className="gap-4 px-4 pb-4">{children}</View>
       </KeyboardAwareScrollView>
       <KeyboardStickyView offset={{ opened: bottom }}>
-        <View
-          className="gap-2 bg-background px-4 pt-2"
-          style={{ paddingBottom: bottom + GUTTER }}
-          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-        >
-          {footer}
-        </View>
+        <View onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>{footer}</View>
       </KeyboardStickyView>
     </>
   );
+}
+
+/** KeyboardAwareContent whose footer holds the form's buttons. */
+export function FormContent({ footer, children }: PropsWithChildren<{ footer: ReactNode }>) {
+  const paddingBottom = useBottomPadding();
+  const paddedFooter = (
+    <View className="gap-2 bg-background px-4 pt-2" style={{ paddingBottom }}>
+      {footer}
+    </View>
+  );
+  return <KeyboardAwareContent footer={paddedFooter}>{children}</KeyboardAwareContent>;
 }
 
 /** A screen that ends in a BottomBar, and shrinks to keep that bar above the keyboard. */

@@ -1,0 +1,4 @@
+import { create } from 'zustand';
+
+/** The sent fraction of each queued message's photo while it uploads, by message id. */
+export const useUploadProgressStore = create<Partial<Record<string, number>>>(() => ({}));
