@@ -7,6 +7,7 @@ import { CHATS, type DemoChat } from './content/chats.js';
 import { ADMIN } from './content/people.js';
 import type { SeedContext } from './context.js';
 import type { ResidentLookup } from './seed-building.js';
+import { storePicture } from './store-picture.js';
 
 const MESSAGE_INTERVAL_MS = 2 * MINUTE_MS;
 
@@ -21,10 +22,17 @@ async function seedChat(
 
   for (const { startTime, messages } of chat.exchanges) {
     context.clock.setTime(startTime);
-    for (const { from, text, isUnread } of messages) {
+    const messageIds: string[] = [];
+    for (const { from, text, picture, replyToIndex, isUnread } of messages) {
       const [sender, recipient] = from === ADMIN.username ? [admin, neighbor] : [neighbor, admin];
-      const request = { id: randomUUID(), conversationId, text };
-      const { sequence } = await sendMessage(context, sender.userId, request);
+      const { id, sequence } = await sendMessage(context, sender.userId, {
+        id: randomUUID(),
+        conversationId,
+        text,
+        photoPath: picture && (await storePicture(context, sender, picture)),
+        replyToMessageId: replyToIndex === undefined ? null : messageIds[replyToIndex],
+      });
+      messageIds.push(id);
       context.clock.advance(MESSAGE_INTERVAL_MS);
       if (!isUnread) {
         await markConversationRead(context, recipient.userId, { conversationId, sequence });

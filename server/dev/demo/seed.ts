@@ -5,6 +5,7 @@ import type { Logger } from 'pino';
 import type { Config } from '../../src/config.js';
 import { getDatabasePath } from '../../src/db/database.js';
 import { createSeedContext } from './context.js';
+import { seedAvatars } from './seed-avatars.js';
 import { seedBuilding } from './seed-building.js';
 import { seedChats } from './seed-chats.js';
 import { seedPosts } from './seed-posts.js';
@@ -13,6 +14,7 @@ async function seedDemoData(config: Config, logger: Logger): Promise<void> {
   const context = await createSeedContext(config, logger);
   try {
     const getResident = await seedBuilding(context);
+    await seedAvatars(context, getResident);
     await seedPosts(context, getResident);
     await seedChats(context, getResident);
   } finally {

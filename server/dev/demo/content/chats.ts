@@ -1,9 +1,13 @@
 import type { DemoTime } from '../clock.js';
+import type { PictureFileName } from '../store-picture.js';
 import type { ResidentUsername } from './people.js';
 
 interface DemoMessage {
   from: ResidentUsername;
-  text: string;
+  text?: string;
+  picture?: PictureFileName;
+  /** The index, within the same exchange, of the message that this one quotes. */
+  replyToIndex?: number;
   isUnread?: boolean;
 }
 
@@ -57,7 +61,7 @@ export const CHATS: DemoChat[] = [
           },
           { from: 'sofia', text: 'Yes, two of them. I’ll bring them down.' },
           { from: 'camille', text: 'Wonderful, thank you.' },
-          { from: 'sofia', text: 'See you on Saturday!' },
+          { from: 'sofia', text: 'See you on Saturday!', replyToIndex: 0 },
         ],
       },
     ],
@@ -180,11 +184,8 @@ export const CHATS: DemoChat[] = [
       {
         startTime: { minutesAgo: 150 },
         messages: [
-          {
-            from: 'karim',
-            text: 'The new rack is up. I kept you the spot by the door.',
-            isUnread: true,
-          },
+          { from: 'karim', text: 'The new rack is up. I kept you the spot by the door.' },
+          { from: 'karim', picture: 'bike-rack.svg', isUnread: true },
         ],
       },
     ],
@@ -202,7 +203,7 @@ export const CHATS: DemoChat[] = [
       {
         startTime: { minutesAgo: 12 },
         messages: [
-          { from: 'elodie', text: 'The courier just came by.', isUnread: true },
+          { from: 'elodie', picture: 'parcel.svg', isUnread: true },
           { from: 'elodie', text: 'Your parcel is at my place', isUnread: true },
         ],
       },

@@ -89,6 +89,12 @@ export const NEIGHBORS = {
 
 export type ResidentUsername = typeof ADMIN.username | keyof typeof NEIGHBORS;
 
+export const AVATARS = [
+  { username: 'genevieve', picture: 'avatar-sunflower.svg' },
+  { username: 'marcel', picture: 'avatar-chess.svg' },
+  { username: 'chloe', picture: 'avatar-sailboat.svg' },
+] as const;
+
 export const TEST_LOGINS = [
   { username: ADMIN.username, description: `${ADMIN.profile.displayName}, admin` },
   { username: 'elodie', description: `${NEIGHBORS.elodie.displayName}, resident` },

@@ -1,10 +1,13 @@
 import type { DemoTime } from '../clock.js';
+import type { PictureFileName } from '../store-picture.js';
 import type { ResidentUsername } from './people.js';
 
 interface DemoPost {
   author: ResidentUsername;
   time: DemoTime;
   text: string;
+  pictures?: PictureFileName[];
+  report?: { reporter: ResidentUsername; time: DemoTime; reason: string };
 }
 
 /** Oldest first: the feed is sorted by insertion order. */
@@ -42,7 +45,8 @@ export const POSTS: DemoPost[] = [
   {
     author: 'soren',
     time: { daysAgo: 24, localTime: '10:45' },
-    text: 'Free to a good home: a pine bookcase, 80 × 200 cm. I can help carry it.',
+    text: 'Free to a good home: a pine bookcase (80 × 200 cm), an armchair and a lamp. I can help carry them.',
+    pictures: ['bookcase.svg', 'armchair.svg', 'lamp.svg'],
   },
   {
     author: 'lucja',
@@ -53,6 +57,7 @@ export const POSTS: DemoPost[] = [
     author: 'lucja',
     time: { daysAgo: 22, localTime: '21:50' },
     text: 'Found, asleep in Marcel’s laundry basket. Thank you all 🐈',
+    pictures: ['cat.svg'],
   },
   {
     author: 'linh',
@@ -98,6 +103,7 @@ export const POSTS: DemoPost[] = [
     author: 'zeynep',
     time: { daysAgo: 8, localTime: '12:05' },
     text: 'Three shares are left in the weekly vegetable basket. The farm delivers to our hall on Wednesdays, €12 a basket.',
+    pictures: ['vegetable-basket.svg', 'tomatoes.svg', 'carrots.svg', 'apples.svg'],
   },
   {
     author: 'genevieve',
@@ -115,9 +121,20 @@ export const POSTS: DemoPost[] = [
     text: 'Does anyone have a raclette set we could borrow for Friday evening?',
   },
   {
+    author: 'yanis',
+    time: { daysAgo: 3, localTime: '14:10' },
+    text: 'My cousin’s shop has 20% off all mattresses this week. Give my name at the till!',
+    report: {
+      reporter: 'nadia',
+      time: { daysAgo: 3, localTime: '18:45' },
+      reason: 'This is an ad, and has nothing to do with the building.',
+    },
+  },
+  {
     author: 'camille',
     time: { daysAgo: 2, localTime: '08:50' },
     text: 'Found a set of keys by the letterboxes this morning. Ring at 2A if they’re yours.',
+    pictures: ['keys.svg'],
   },
   {
     author: 'camille',
@@ -128,10 +145,12 @@ export const POSTS: DemoPost[] = [
     author: 'jonas',
     time: { minutesAgo: 180 },
     text: 'Drinks in the courtyard on Saturday at 18:30! Bring a glass and something to share. If it rains we move to the entrance hall.',
+    pictures: ['courtyard.svg'],
   },
   {
     author: 'elodie',
     time: { minutesAgo: 25 },
     text: 'The planters are in. Take any herbs you like, and water them if they look sad.',
+    pictures: ['herb-planter.svg', 'herb-pots.svg'],
   },
 ];
