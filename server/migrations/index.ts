@@ -6,6 +6,7 @@ import * as chat from './004-chat.js';
 import * as media from './005-media.js';
 import * as moderation from './006-moderation.js';
 import * as messageReplies from './007-message-replies.js';
+import * as accountPurge from './008-account-purge.js';
 
 export interface NamedMigration extends Knex.Migration {
   name: string;
@@ -20,4 +21,5 @@ export const migrations: NamedMigration[] = [
   { name: '005-media', ...media },
   { name: '006-moderation', ...moderation },
   { name: '007-message-replies', ...messageReplies },
+  { name: '008-account-purge', ...accountPurge },
 ];

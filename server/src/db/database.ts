@@ -3,7 +3,9 @@ import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import { openConnection } from './connection.js';
 import { migrateDatabase } from './migrate.js';
+import { rewriteTables } from './rewrite-tables.js';
 import { installRowPolicies, type Identity } from './row-policies.js';
+import type { Tables } from './rows.js';
 import { createTransaction, type SystemTransaction, type Transaction } from './transaction.js';
 
 /**
@@ -14,6 +16,8 @@ export interface Database {
   runAsUser<T>(userId: string | null, callback: (trx: Transaction) => Promise<T>): Promise<T>;
   /** Opens a transaction that has no current user and bypasses the row policies. */
   runAsSystem<T>(callback: (system: SystemTransaction) => Promise<T>): Promise<T>;
+  /** Erases the stale copies of changed and deleted rows. Other queries wait meanwhile. */
+  rewriteTables(tables: (keyof Tables)[]): Promise<void>;
   /** Empties the write-ahead log, where erased bytes remain until then. */
   truncateWal(): Promise<void>;
   close(): Promise<void>;
@@ -51,6 +55,8 @@ export async function openDatabase(dataDirectory: string): Promise<Database> {
   return {
     runAsUser,
     runAsSystem: (callback) => runAsUser(null, (trx) => trx.runAsSystem(callback)),
+    // The empty transaction reserves the connection, so that no write competes for the file lock.
+    rewriteTables: (tables) => runAsUser(null, () => rewriteTables(filename, tables)),
     async truncateWal() {
       await knex.raw('PRAGMA wal_checkpoint(TRUNCATE)');
     },

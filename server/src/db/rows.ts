@@ -13,6 +13,8 @@ export interface UserRow {
   show_email: number;
   created_at: string;
   deletion_requested_at: string | null;
+  /** When the cleanup job erased the stale copies of a deleted account's row. */
+  purged_at: string | null;
 }
 
 export interface SignInLinkRow {

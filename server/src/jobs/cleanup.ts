@@ -40,5 +40,22 @@ export async function runCleanup(context: Context): Promise<void> {
   for (const id of expiredBuildingIds) {
     await db.runAsSystem((system) => system.delete('buildings', { id }));
   }
+  await purgeDeletedAccounts(context);
   await db.truncateWal();
+}
+
+/** Rewrites the tables that hold email addresses, if an account was deleted since the last run. */
+async function purgeDeletedAccounts({ db, clock }: Context): Promise<void> {
+  const userIds = await db.runAsSystem((system) =>
+    system.table('users').whereNotNull('deletion_requested_at').whereNull('purged_at').pluck('id'),
+  );
+  if (userIds.length === 0) return;
+
+  await db.rewriteTables(['users', 'sign_in_links', 'sign_in_failures']);
+  await db.runAsSystem((system) =>
+    system
+      .table('users')
+      .whereIn('id', userIds)
+      .update({ purged_at: getTimestamp(clock) }),
+  );
 }
