@@ -79,5 +79,14 @@ export async function openPolicyDatabase() {
   const setMembershipStatus = (userId: string, status: MembershipStatus) =>
     db.runAsSystem((system) => system.update('memberships', { user_id: userId }, { status }));
 
-  return { db, queryAs, setMembershipStatus };
+  /** Lists the identities that see at least one row of view. */
+  async function listReaderIds(view: keyof Views) {
+    const readerIds = [];
+    for (const userId of ['resident', 'neighbor', 'admin', ...NON_RESIDENT_IDS]) {
+      if ((await queryAs(userId).select(view)).length > 0) readerIds.push(userId);
+    }
+    return readerIds;
+  }
+
+  return { db, queryAs, listReaderIds, setMembershipStatus };
 }
