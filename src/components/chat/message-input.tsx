@@ -7,6 +7,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { SendField } from '@/components/ui/send-field';
 import { showMenu } from '@/components/ui/sheets';
 import { MAX_LENGTH } from '@/config/limits';
+import { getAdapters } from '@/config/runtime';
 import type { PhotoSource } from '@/platform/adapters';
 import { enqueueMessage } from '@/realtime/message-queue';
 import { takeMessageDraft, updateMessageDraft, useMessageDraftStore } from '@/state/draft-stores';
@@ -34,7 +35,9 @@ export function MessageInput({
 
   async function attachPhoto(source: PhotoSource): Promise<void> {
     const [photo] = await pickPhotos(source, 1);
-    if (photo) updateMessageDraft(conversationId, { localPhoto: photo });
+    if (!photo) return;
+    updateMessageDraft(conversationId, { localPhoto: photo });
+    if (localPhoto) getAdapters().photos.deletePhoto(localPhoto.fileName);
   }
 
   function sendDraft(): void {

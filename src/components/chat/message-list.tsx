@@ -47,12 +47,18 @@ export function MessageList({ rows, query, neighborName }: MessageListProps) {
         ref={listRef}
         data={rows}
         keyExtractor={(row) => row.id}
-        renderItem={({ item }) => <MessageRow row={item} neighborName={neighborName} />}
+        renderItem={({ item, index }) => (
+          <>
+            {/* In a short chat, FlashList puts the free space between the header and index 0. */}
+            {index === 0 && !query.hasNextPage && <MessageSeparator trailingItem={item} />}
+            <MessageRow row={item} neighborName={neighborName} />
+          </>
+        )}
         ItemSeparatorComponent={MessageSeparator}
         ListHeaderComponent={
           <>
             <PagingStatus query={query} />
-            {firstRow && <MessageSeparator trailingItem={firstRow} />}
+            {firstRow && query.hasNextPage && <MessageSeparator trailingItem={firstRow} />}
           </>
         }
         ListFooterComponent={<View className="h-3" />}

@@ -1,5 +1,6 @@
 import { useCallback, type Ref } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { useReducedMotion, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import {
   fitContainer,
@@ -23,6 +24,8 @@ interface ZoomableGalleryProps {
 /** Swipes between photos, zooms by pinch or double tap, and closes on a vertical swipe. */
 export function ZoomableGallery({ photos, onClose, ...galleryProps }: ZoomableGalleryProps) {
   const windowSize = useWindowDimensions();
+  const isMotionReduced = useReducedMotion();
+  const isClosing = useSharedValue(false);
 
   const renderPhoto = useCallback(
     ({ path, width, height, color }: Photo) => (
@@ -37,7 +40,12 @@ export function ZoomableGallery({ photos, onClose, ...galleryProps }: ZoomableGa
 
   const closeAfterPull = ({ translateY, released }: VerticalPullOptions) => {
     'worklet';
-    if (released && Math.abs(translateY) > CLOSE_DISTANCE) scheduleOnRN(onClose);
+    // Gallery reports released on each frame of its return animation, which reduced motion skips.
+    const canClose = (released || isMotionReduced) && !isClosing.get();
+    if (canClose && Math.abs(translateY) > CLOSE_DISTANCE) {
+      isClosing.set(true);
+      scheduleOnRN(onClose);
+    }
   };
 
   return (
