@@ -1,19 +1,26 @@
-import {
-  createNumberedTexts,
-  createTestConversation,
-  sendTestMessages,
-  type TestUser,
-} from './support/factories';
+import { createNumberedTexts, createTestChat, type TestUser } from './support/factories';
 import { expect, test } from './support/fixtures';
-import { getMessage } from './support/locators';
+import { measureBounds } from './support/gestures';
+import { getHeading, getMessage } from './support/locators';
 import { measureTop, pausePagingRequests, scrollUntilVisible } from './support/scrolling';
 
 /** Sends "Message 1" to "Message 70", and returns the path of the chat. */
-async function createLongChat(sender: TestUser, recipient: TestUser) {
-  const conversationId = await createTestConversation(sender, recipient);
-  await sendTestMessages(sender, conversationId, createNumberedTexts('Message', 70));
-  return `/chats/${conversationId}`;
-}
+const createLongChat = (sender: TestUser, recipient: TestUser) =>
+  createTestChat(sender, recipient, createNumberedTexts('Message', 70));
+
+test('the day divider of a short chat is directly above the first message', async ({
+  building,
+  resident,
+  openPage,
+}) => {
+  const chatPath = await createTestChat(resident, building.admin, ['Hello']);
+
+  const page = await openPage(resident, chatPath);
+
+  const messageTop = await measureTop(getMessage(page, 'Hello'));
+  const dividerBounds = await measureBounds(getHeading(page, 'Today'));
+  expect(dividerBounds.bottom).toBeCloseTo(messageTop, 0);
+});
 
 test.describe('a chat of 70 messages', () => {
   test('opens at the newest message', async ({ building, resident, openPage }) => {

@@ -62,3 +62,20 @@ test('signing out revokes the session token', async ({ resident, openPage }) => 
   const response = await sendRequest('GET', '/me', { session: resident.session });
   expect(response.status).toBe(401);
 });
+
+test('acceptance check 12: a deleted account is signed out and leaves Directory', async ({
+  building,
+  resident,
+  openPage,
+}) => {
+  const neighborPage = await openPage(building.admin, '/directory');
+  await expect(getButton(neighborPage, 'Test Resident, 1A')).toBeVisible();
+  const page = await openPage(resident, '/settings');
+
+  await getButton(page, 'Delete my account').click();
+  await getField(page, 'Type DELETE to confirm').fill('DELETE');
+  await getButton(page, 'Delete for good').click();
+
+  await expect(getButton(page, 'Send link')).toBeVisible();
+  await expect(getButton(neighborPage, 'Test Resident, 1A')).toHaveCount(0);
+});

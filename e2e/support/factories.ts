@@ -12,6 +12,7 @@ import type {
 import { API_URL } from './addresses';
 import { callApi } from './api';
 import { readSignInMail } from './inbox';
+import { uploadTestPhoto } from './photos';
 
 export interface TestUser {
   id: string;
@@ -78,10 +79,19 @@ export async function createTestResident(building: TestBuilding, profile: Profil
   return user;
 }
 
-export function createTestPost({ session }: TestUser, text: string) {
+export function promoteResident({ session }: TestUser, membershipId: string) {
+  return callApi('PUT', `/members/${membershipId}/role`, { session, body: { role: 'admin' } });
+}
+
+export async function createTestPost(
+  { session }: TestUser,
+  text: string,
+  photoFiles: string[] = [],
+) {
+  const photoPaths = await Promise.all(photoFiles.map((file) => uploadTestPhoto(session, file)));
   return callApi<Post>('POST', '/posts', {
     session,
-    body: { id: randomUUID(), text, photoPaths: [] },
+    body: { id: randomUUID(), text, photoPaths },
   });
 }
 
@@ -110,4 +120,11 @@ export async function sendTestMessages(sender: TestUser, conversationId: string,
   } finally {
     socket.close();
   }
+}
+
+/** Sends texts from sender to recipient, and returns the path of their chat. */
+export async function createTestChat(sender: TestUser, recipient: TestUser, texts: string[]) {
+  const conversationId = await createTestConversation(sender, recipient);
+  await sendTestMessages(sender, conversationId, texts);
+  return `/chats/${conversationId}`;
 }

@@ -12,7 +12,7 @@ interface Fixtures {
   /** A building of this test alone, whose admin is "Test Admin". */
   building: TestBuilding;
   /** "Test Resident", an approved resident of building. */
-  resident: TestUser;
+  resident: TestUser & { membershipId: string };
   /** Patterns of the console errors that the test causes on purpose. Any other error fails it. */
   allowedConsoleErrors: RegExp[];
   /** Opens path in a new browser context, signed in as user unless user is null. */
