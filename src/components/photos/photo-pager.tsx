@@ -9,10 +9,11 @@ export function PhotoPager({ photos }: { photos: Photo[] }) {
   const [pageIndex, setPageIndex] = useState(0);
   const [firstPhoto] = photos;
   if (!firstPhoto) return null;
+  const aspectRatio = getListAspectRatio(firstPhoto);
   return (
     <View
       className="w-full overflow-hidden rounded-field"
-      style={{ aspectRatio: getListAspectRatio(firstPhoto), backgroundColor: firstPhoto.color }}
+      style={{ aspectRatio, backgroundColor: firstPhoto.color }}
       onLayout={(event) => setPageWidth(event.nativeEvent.layout.width)}
     >
       <ScrollView
@@ -25,7 +26,7 @@ export function PhotoPager({ photos }: { photos: Photo[] }) {
         }
       >
         {photos.map((photo, index) => (
-          <View key={photo.path} style={{ width: pageWidth }}>
+          <View key={photo.path} style={{ width: pageWidth, aspectRatio }}>
             <PhotoTile photos={photos} index={index} />
           </View>
         ))}
