@@ -19,7 +19,7 @@ export async function runAction(action: () => unknown): Promise<void> {
 }
 
 export async function pressElement(
-  role: 'button' | 'tab' | 'switch',
+  role: 'button' | 'link' | 'tab' | 'switch',
   name: string | RegExp,
 ): Promise<void> {
   const element = await screen.findByRole(role, { name });
@@ -27,6 +27,18 @@ export async function pressElement(
 }
 
 export const pressButton = (name: string | RegExp) => pressElement('button', name);
+
+/** Presses the button named name, then the button of the same name in the confirmation sheet. */
+export async function pressAndConfirm(name: string): Promise<void> {
+  await pressButton(name);
+  await screen.findByRole('button', { name: 'Cancel' });
+  await pressButton(name);
+}
+
+export async function longPressButton(name: string | RegExp): Promise<void> {
+  const button = await screen.findByRole('button', { name });
+  await runAction(() => fireEvent(button, 'longPress'));
+}
 
 export async function fillField(label: string, text: string): Promise<void> {
   const field = await screen.findByLabelText(label);

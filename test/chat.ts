@@ -1,6 +1,14 @@
 import type { Conversation, Message } from '@/api/schema';
-import { CONVERSATION_ID, createConversation, createPage } from './factories';
+import {
+  CONVERSATION_ID,
+  createConversation,
+  createMessage,
+  createPage,
+  createPhoto,
+  USER_ID,
+} from './factories';
 import { fakeApi } from './fake-api';
+import { fakeSocketServer } from './fake-socket';
 
 export const CHAT_URL = `/chats/${CONVERSATION_ID}` as const;
 
@@ -14,4 +22,25 @@ export function serveConversation(
   fakeApi.setResponse('POST /conversations', conversation);
   fakeApi.setResponse('GET /conversations/{id}', conversation);
   fakeApi.setResponse('GET /conversations/{id}/messages', createPage([...messages].reverse()));
+}
+
+export function acceptMessages(): void {
+  fakeSocketServer.setHandler(
+    'message:send',
+    ({ id, text = null, replyToMessageId = null, photoPath }) => ({
+      message: createMessage({
+        id,
+        text,
+        replyToMessageId,
+        photo: photoPath ? createPhoto({ path: photoPath }) : null,
+        senderId: USER_ID,
+      }),
+    }),
+  );
+}
+
+export function refuseMessages(): void {
+  fakeSocketServer.setHandler('message:send', () => ({
+    error: { code: 'cannot_message', message: 'The recipient cannot be messaged' },
+  }));
 }

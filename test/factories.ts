@@ -8,7 +8,9 @@ import type {
   Membership,
   Message,
   Person,
+  Photo,
   Post,
+  Report,
   Resident,
   Session,
   User,
@@ -20,7 +22,15 @@ export const NOW = new Date(2026, 2, 10, 12).toISOString();
 export const USER_ID = 'user-id';
 export const NEIGHBOR_ID = 'neighbor-id';
 export const CONVERSATION_ID = 'conversation-id';
+export const POST_ID = 'post-id';
 const BUILDING_ID = 'building-id';
+
+const OWN_PROFILE = {
+  userId: USER_ID,
+  displayName: 'Marie Durand',
+  apartmentLabel: '2C',
+  avatarPath: null,
+};
 
 const NEIGHBOR_PROFILE = {
   userId: NEIGHBOR_ID,
@@ -108,6 +118,14 @@ export function createNeighbor(): Person {
   return { status: 'resident', ...NEIGHBOR_PROFILE };
 }
 
+export function createOwnPerson(): Person {
+  return { status: 'resident', ...OWN_PROFILE };
+}
+
+export function createOwnResident(overrides: Partial<Resident> = {}): Resident {
+  return createResident({ ...OWN_PROFILE, membershipId: createMembership().id, ...overrides });
+}
+
 export function createResident(overrides: Partial<Resident> = {}): Resident {
   return {
     ...NEIGHBOR_PROFILE,
@@ -138,6 +156,7 @@ export function createPost(overrides: Partial<Post> = {}): Post {
     id: randomUUID(),
     author: createNeighbor(),
     text: 'The lift is repaired',
+    photos: [],
     createdAt: NOW,
     editedAt: null,
     ...overrides,
@@ -152,6 +171,8 @@ export function createMessage(overrides: Partial<Message> = {}): Message {
     sequence: 1,
     senderId: NEIGHBOR_ID,
     text: 'Hello',
+    photo: null,
+    replyToMessageId: null,
     createdAt: NOW,
     deletedAt: null,
     ...overrides,
@@ -175,6 +196,24 @@ export function createQueuedMessage(overrides: Partial<QueuedMessage> = {}): Que
     id: randomUUID(),
     conversationId: CONVERSATION_ID,
     text: 'Hi',
+    createdAt: NOW,
+    ...overrides,
+  };
+}
+
+export function createPhoto(overrides: Partial<Photo> = {}): Photo {
+  return { path: `${randomUUID()}.jpg`, width: 1200, height: 900, color: '#808080', ...overrides };
+}
+
+export function createReport(overrides: Partial<Report> = {}): Report {
+  return {
+    id: randomUUID(),
+    targetType: 'post',
+    targetId: POST_ID,
+    reporter: createOwnPerson(),
+    reportedPerson: createNeighbor(),
+    reason: 'This is an ad',
+    snapshotText: 'Mattresses for sale',
     createdAt: NOW,
     ...overrides,
   };

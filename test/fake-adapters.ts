@@ -1,4 +1,28 @@
-import type { PlatformAdapters } from '@/platform/adapters';
+import type { PhotoAdapter, PlatformAdapters } from '@/platform/adapters';
+
+/** The names of the picked photo files that exist on the fake phone. */
+export const localPhotoFiles = new Set<string>();
+
+function createFakePhotoAdapter() {
+  return {
+    pickPhotos: jest.fn<
+      ReturnType<PhotoAdapter['pickPhotos']>,
+      Parameters<PhotoAdapter['pickPhotos']>
+    >(async () => []),
+    getUri: (fileName: string) => `file:///photos/${fileName}`,
+    createUploadPart: jest.fn(async (fileName: string) => {
+      if (!localPhotoFiles.has(fileName)) throw new Error(`Photo file ${fileName} does not exist`);
+      return new File([], fileName);
+    }),
+    deleteAllExcept(keptFileNames: string[]) {
+      for (const fileName of localPhotoFiles) {
+        if (!keptFileNames.includes(fileName)) localPhotoFiles.delete(fileName);
+      }
+    },
+    deletePhoto: (fileName: string) => void localPhotoFiles.delete(fileName),
+    clearImageCache: jest.fn(async () => {}),
+  } satisfies PhotoAdapter;
+}
 
 function createFakeAdapters() {
   const secureItems = new Map<string, string>();
@@ -9,11 +33,13 @@ function createFakeAdapters() {
       removeItem: jest.fn(async (key: string) => void secureItems.delete(key)),
     },
     sharing: { shareText: jest.fn(async (_text: string) => {}) },
+    photos: createFakePhotoAdapter(),
   } satisfies PlatformAdapters;
 }
 
 export const fakeAdapters = createFakeAdapters();
 
 export function resetFakeAdapters(): void {
+  localPhotoFiles.clear();
   Object.assign(fakeAdapters, createFakeAdapters());
 }

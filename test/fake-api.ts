@@ -23,7 +23,10 @@ interface RecordedRequest {
   path: string;
   query: Partial<Record<string, string>>;
   body: Record<string, unknown> | undefined;
+  formData: FormData | undefined;
   authorization: unknown;
+  /** Emits an upload progress event. fraction ranges from 0 to 1. */
+  reportProgress: (fraction: number) => void;
 }
 
 type Handler<Body> = (request: RecordedRequest) => Body | Promise<Body>;
@@ -31,6 +34,7 @@ type Handler<Body> = (request: RecordedRequest) => Body | Promise<Body>;
 type FakeResponse = { status: number; data: unknown } | null;
 
 const handlers = new Map<Route, Handler<FakeResponse>>();
+const pendingResolvers: ((response: FakeResponse) => void)[] = [];
 let requests: RecordedRequest[] = [];
 
 function matchesRoute({ method, path }: RecordedRequest, route: Route): boolean {
@@ -43,7 +47,10 @@ async function handleRequest(config: InternalAxiosRequestConfig): Promise<AxiosR
     path: String(config.url),
     query: config.params ?? {},
     body: typeof config.data === 'string' ? JSON.parse(config.data) : config.data,
+    formData: config.data instanceof FormData ? config.data : undefined,
     authorization: config.headers.Authorization,
+    reportProgress: (progress) =>
+      config.onUploadProgress?.({ progress, loaded: 0, bytes: 0, lengthComputable: true }),
   };
   requests.push(request);
 
@@ -80,19 +87,27 @@ export const fakeApi = {
     handlers.set(route, () => null);
   },
 
-  /** Requests to route never settle. */
+  /** Requests to route stay pending until abortPendingRequests is called. */
   setPending(route: Route): void {
-    handlers.set(route, () => new Promise(() => {}));
+    handlers.set(route, () => new Promise((resolve) => pendingResolvers.push(resolve)));
   },
 
   getRequests(route: Route): RecordedRequest[] {
     return requests.filter((request) => matchesRoute(request, route));
   },
 
+  getPaths(route: Route): string[] {
+    return fakeApi.getRequests(route).map((request) => request.path);
+  },
+
   getBodies(route: Route): RecordedRequest['body'][] {
     return fakeApi.getRequests(route).map((request) => request.body);
   },
 };
+
+export function abortPendingRequests(): void {
+  for (const resolve of pendingResolvers.splice(0)) resolve(null);
+}
 
 export function resetFakeApi(): void {
   handlers.clear();

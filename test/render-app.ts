@@ -10,7 +10,7 @@ import { stopRealtime } from '@/realtime/connection';
 import { runAction } from './actions';
 import { createMe, createPage, createSession, NOW } from './factories';
 import { fakeAdapters, resetFakeAdapters } from './fake-adapters';
-import { fakeApi, resetFakeApi } from './fake-api';
+import { abortPendingRequests, fakeApi, resetFakeApi } from './fake-api';
 import { resetFakeSocket } from './fake-socket';
 import { resetAllStores } from './store-registry';
 
@@ -33,6 +33,8 @@ beforeEach(async () => {
   fakeApi.setResponse('GET /conversations', createPage([]));
   fakeApi.setResponse('GET /directory', createPage([]));
   fakeApi.setResponse('GET /members/requests', createPage([]));
+  fakeApi.setResponse('GET /reports', createPage([]));
+  fakeApi.setResponse('GET /blocks', createPage([]));
 });
 
 afterEach(terminateApp);
@@ -42,6 +44,7 @@ async function terminateApp(): Promise<void> {
   await cleanupAsync();
   stopRealtime();
   queryClient.clear();
+  abortPendingRequests();
   focusManager.setFocused(undefined);
   resetAllStores();
   jest.clearAllTimers();

@@ -1,5 +1,5 @@
 import openApi from '../../../server/openapi.json';
-import { INVITE_CODE_LENGTH, MAX_LENGTH, SIGN_IN_CODE_LENGTH } from '../limits';
+import { INVITE_CODE_LENGTH, MAX_LENGTH, MAX_POST_PHOTOS, SIGN_IN_CODE_LENGTH } from '../limits';
 
 const { schemas } = openApi.components;
 
@@ -17,8 +17,13 @@ describe('limits', () => {
       addressLine: schemas.BuildingRequest.properties.addressLine.maxLength,
       postText: schemas.PostRequest.properties.text.maxLength,
       messageText: schemas.MessageRequest.properties.text.maxLength,
+      reportReason: schemas.ReportRequest.properties.reason.maxLength,
       searchQuery: searchParameter?.schema.maxLength,
     });
+  });
+
+  it('has the photo count of openapi.json', () => {
+    expect(MAX_POST_PHOTOS).toBe(schemas.PostRequest.properties.photoPaths.maxItems);
   });
 
   it('has the invite code length of openapi.json', () => {

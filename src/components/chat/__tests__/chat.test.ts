@@ -7,7 +7,7 @@ import {
   receiveEvent,
   setAppState,
 } from '../../../../test/actions';
-import { CHAT_URL, serveConversation } from '../../../../test/chat';
+import { acceptMessages, CHAT_URL, refuseMessages, serveConversation } from '../../../../test/chat';
 import {
   CONVERSATION_ID,
   createMessage,
@@ -25,18 +25,6 @@ async function sendMessage(text: string): Promise<void> {
   await renderApp({ url: CHAT_URL });
   await fillField('Message', text);
   await pressButton('Send');
-}
-
-function acceptMessages(): void {
-  fakeSocketServer.setHandler('message:send', (request) => ({
-    message: createMessage({ ...request, senderId: USER_ID }),
-  }));
-}
-
-function refuseMessages(): void {
-  fakeSocketServer.setHandler('message:send', () => ({
-    error: { code: 'cannot_message', message: 'The recipient cannot be messaged' },
-  }));
 }
 
 describe('message status', () => {

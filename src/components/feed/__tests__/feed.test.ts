@@ -89,7 +89,7 @@ describe('Post composer', () => {
     await pressButton('Publish');
 
     const [firstBody, secondBody] = fakeApi.getBodies('POST /posts');
-    expect(secondBody).toEqual({ id: firstBody?.id, text });
+    expect(secondBody).toEqual({ id: firstBody?.id, text, photoPaths: [] });
   });
 
   it('keeps the draft after a restart', async () => {

@@ -11,9 +11,11 @@ import {
   createMeWithoutProfile,
   createPage,
   createPendingMe,
+  createPhoto,
   createPost,
   createResident,
   NEIGHBOR_ID,
+  POST_ID,
 } from '../../../../test/factories';
 import { fakeApi } from '../../../../test/fake-api';
 import { renderApp } from '../../../../test/render-app';
@@ -75,15 +77,37 @@ const SCREENS: ScreenCase[] = [
     me: createAdminMe(),
     expectedText: 'Requests',
   },
+  {
+    file: 'building/reports',
+    url: '/building/reports',
+    me: createAdminMe(),
+    expectedText: 'All quiet in the building.',
+  },
+  {
+    file: 'building/settings',
+    url: '/building/settings',
+    me: createAdminMe(),
+    expectedText: 'Admins',
+  },
   { file: '(tabs)/index', url: '/', expectedText: 'The lift is repaired' },
   { file: '(tabs)/conversations', url: '/conversations', expectedText: 'Hello' },
   { file: '(tabs)/directory', url: '/directory', expectedText: '1 neighbor' },
   { file: '(tabs)/settings', url: '/settings', expectedText: 'Sign out' },
   { file: 'posts/new', url: '/posts/new', expectedText: 'To everyone at Rue Test 12' },
+  { file: 'posts/[postId]/index', url: `/posts/${POST_ID}`, expectedText: 'The lift is repaired' },
+  { file: 'posts/[postId]/edit', url: `/posts/${POST_ID}/edit`, expectedText: 'Save' },
+  {
+    file: 'photos',
+    url: '/',
+    openScreen: () => pressButton('Photo 2 of 2'),
+    expectedText: 'Photo 2 of 2',
+  },
   { file: 'chats/new', url: '/chats/new', expectedText: 'New message' },
   { file: 'chats/[conversationId]', url: CHAT_URL, expectedText: 'Hello' },
   { file: 'residents/[userId]', url: `/residents/${NEIGHBOR_ID}`, expectedText: 'Apartment 5A' },
   { file: 'account/profile', url: '/account/profile', expectedText: 'Edit profile' },
+  { file: 'account/blocked', url: '/account/blocked', expectedText: 'You haven’t blocked anyone.' },
+  { file: 'account/delete', url: '/account/delete', expectedText: 'This can’t be undone' },
   { file: '+not-found', url: '/unknown', expectedText: /doesn’t lead anywhere/ },
 ];
 
@@ -106,7 +130,9 @@ describe('screens', () => {
   it.each(SCREENS)('renders $file', async ({ url, me, openScreen, expectedText }) => {
     fakeApi.setResponse('POST /auth/link', undefined);
     fakeApi.setError('POST /auth/verify', 410, 'link_expired');
-    fakeApi.setResponse('GET /feed', createPage([createPost()]));
+    const post = createPost({ id: POST_ID, photos: [createPhoto(), createPhoto()] });
+    fakeApi.setResponse('GET /feed', createPage([post]));
+    fakeApi.setResponse('GET /posts/{id}', post);
     fakeApi.setResponse('GET /directory', createPage([createResident()]));
     serveConversation([createMessage()]);
 

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fillField, pressButton, pressElement } from '../../../../test/actions';
 import { fakeApi } from '../../../../test/fake-api';
 import { renderApp, restartApp } from '../../../../test/render-app';
+import { serializeStorage } from '../../../../test/storage';
 
 async function signOut(): Promise<void> {
   await pressElement('tab', 'Settings');
@@ -36,10 +36,10 @@ describe('Sign out', () => {
     await renderApp({ url: '/posts/new' });
     await fillField('Post text', 'Private draft');
     await pressButton('Close');
+    await pressButton('Keep draft');
 
     await signOut();
 
-    const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
-    expect(JSON.stringify(entries)).not.toContain('Private draft');
+    expect(await serializeStorage()).not.toContain('Private draft');
   });
 });

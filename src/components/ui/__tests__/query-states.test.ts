@@ -25,6 +25,8 @@ const QUERY_SCREENS: { url: string; route: Route; emptyText: string }[] = [
     emptyText: 'This neighbor is no longer in the building.',
   },
   { url: '/building/members', route: 'GET /members/requests', emptyText: 'Nobody is waiting' },
+  { url: '/building/reports', route: 'GET /reports', emptyText: 'All quiet in the building.' },
+  { url: '/account/blocked', route: 'GET /blocks', emptyText: 'You haven’t blocked anyone.' },
 ];
 
 describe.each(QUERY_SCREENS)('$url', ({ url, route, emptyText }) => {
