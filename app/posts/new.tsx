@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
@@ -21,12 +21,17 @@ import { playSuccessHaptic } from '@/utils/haptics';
 import { countCharacters } from '@/utils/text';
 import { noop } from 'es-toolkit';
 
+const PUBLISH_KEY = ['publish-post'];
+
 export default function PostComposerScreen() {
   const { t } = useTranslation();
   const goBack = useGoBack();
   const { text, photos } = usePostDraftStore();
   const [progress, setProgress] = useState<UploadProgress>();
-  const { mutateAsync, isPending, error } = useMutation({
+  // Also counts a publication that started before the composer was closed and opened again.
+  const isPending = useIsMutating({ mutationKey: PUBLISH_KEY }) > 0;
+  const { mutateAsync, error } = useMutation({
+    mutationKey: PUBLISH_KEY,
     networkMode: 'always',
     gcTime: 0,
     mutationFn: () => publishPostDraft(setProgress).then(playSuccessHaptic).then(goBack),

@@ -9,14 +9,12 @@ import { clearPrivateData } from '@/storage/clear-private-data';
 
 const ME_KEY = ['me'];
 
-export const getCachedMe = () => queryClient.getQueryData<Me>(ME_KEY);
-
 /** Erases the building's data from the phone if me shows that the membership has ended. */
 async function reconcileMembership(me: Me): Promise<Me> {
-  const cachedMembership = getCachedMe()?.membership;
-  if (cachedMembership?.status === 'approved' && cachedMembership.id !== me.membership?.id) {
-    await clearPrivateData('building');
-  }
+  const storedId = useDataOwnerStore.getState().membershipId;
+  const membershipId = me.membership?.status === 'approved' ? me.membership.id : null;
+  if (storedId && storedId !== membershipId) await clearPrivateData('building');
+  useDataOwnerStore.setState({ membershipId });
   return me;
 }
 

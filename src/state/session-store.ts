@@ -10,10 +10,11 @@ interface SessionState {
 
 export const useSessionStore = create<SessionState>(() => ({ isRestored: false, session: null }));
 
-/** The user whom the stored cache, message queue and drafts belong to. */
-export const useDataOwnerStore = createPersistedStore<{ userId: string | null }>('data-owner', {
-  userId: null,
-});
+/** The user and the approved membership that the stored cache, message queue and drafts belong to. */
+export const useDataOwnerStore = createPersistedStore<{
+  userId: string | null;
+  membershipId: string | null;
+}>('data-owner', { userId: null, membershipId: null });
 
 export const getSessionToken = () => useSessionStore.getState().session?.sessionToken;
 export const getUserId = () => useSessionStore.getState().session?.userId;

@@ -13,12 +13,10 @@ export const reportRequestSchema = z
   })
   .meta({ id: 'ReportRequest' });
 
-export const reportReceiptSchema = z
-  .object({ operatorEmail: z.string().nullable() })
-  .meta({
-    id: 'ReportReceipt',
-    description: 'operatorEmail is set if no admin can see the report.',
-  });
+export const reportReceiptSchema = z.object({ operatorEmail: z.string().nullable() }).meta({
+  id: 'ReportReceipt',
+  description: 'operatorEmail is set if no admin can see the report.',
+});
 
 const reportSchema = z
   .object({
