@@ -3,10 +3,12 @@ import { systemClock } from '../src/clock.js';
 import { openDatabase } from '../src/db/database.js';
 import { createLogger } from '../src/logger.js';
 import { createSmtpMailer } from '../src/mail/mailer.js';
+import { createSocketPushSender } from '../src/push/socket-push-sender.js';
 import { createRealtime } from '../src/realtime/realtime.js';
 import { createServer } from '../src/server.js';
 import { createDevConfig } from './config.js';
 import { seedDemoDataOnce } from './demo/seed.js';
+import { createFakePushSender } from './fake-push-sender.js';
 import { startInbox } from './inbox/inbox.js';
 import { parseDevSettings } from './settings.js';
 import { printBanner, printMail } from './terminal.js';
@@ -18,11 +20,15 @@ const logger = createLogger('warn');
 
 await seedDemoDataOnce(config, logger);
 
+const db = await openDatabase(config.dataDirectory);
+const realtime = createRealtime();
+const pushSender = createFakePushSender(createSocketPushSender({ db, realtime, clock: systemClock }));
 const server = createServer({
   config,
   logger,
-  db: await openDatabase(config.dataDirectory),
-  realtime: createRealtime(),
+  db,
+  realtime,
+  pushSender,
   mailer: createSmtpMailer(config),
   clock: systemClock,
 });

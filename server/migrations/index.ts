@@ -7,6 +7,7 @@ import * as media from './005-media.js';
 import * as moderation from './006-moderation.js';
 import * as messageReplies from './007-message-replies.js';
 import * as accountPurge from './008-account-purge.js';
+import * as notifications from './009-notifications.js';
 
 export interface NamedMigration extends Knex.Migration {
   name: string;
@@ -22,4 +23,5 @@ export const migrations: NamedMigration[] = [
   { name: '006-moderation', ...moderation },
   { name: '007-message-replies', ...messageReplies },
   { name: '008-account-purge', ...accountPurge },
+  { name: '009-notifications', ...notifications },
 ];

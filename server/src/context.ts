@@ -4,6 +4,7 @@ import type { Config } from './config.js';
 import type { Database } from './db/database.js';
 import type { BackgroundTasks } from './jobs/background-tasks.js';
 import type { Mailer } from './mail/mailer.js';
+import type { PushSender } from './push/push-sender.js';
 import type { RateLimiter } from './rate-limiter.js';
 import type { Realtime } from './realtime/realtime.js';
 
@@ -12,6 +13,7 @@ export interface Dependencies {
   config: Config;
   db: Database;
   mailer: Mailer;
+  pushSender: PushSender;
   realtime: Realtime;
   clock: Clock;
   logger: Logger;

@@ -3,6 +3,7 @@ import { parseConfig } from './config.js';
 import { openDatabase } from './db/database.js';
 import { createLogger } from './logger.js';
 import { createSmtpMailer } from './mail/mailer.js';
+import { createSocketPushSender } from './push/socket-push-sender.js';
 import { createRealtime } from './realtime/realtime.js';
 import { createServer } from './server.js';
 
@@ -16,6 +17,7 @@ const server = createServer({
   realtime,
   logger,
   mailer: createSmtpMailer(config),
+  pushSender: createSocketPushSender({ db, realtime, clock: systemClock }),
   clock: systemClock,
 });
 

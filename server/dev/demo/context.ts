@@ -24,6 +24,7 @@ export async function createSeedContext(config: Config, logger: Logger): Promise
     clock: createDemoClock(),
     tasks: createBackgroundTasks(logger),
     rateLimiter: { consume: () => Promise.resolve() },
+    pushSender: { register: () => Promise.resolve(), send: () => Promise.resolve(true) },
     mailer: {
       send(mail) {
         sentMails.push(mail);

@@ -18,6 +18,7 @@ async function seedDemoData(config: Config, logger: Logger): Promise<void> {
     await seedPosts(context, getResident);
     await seedChats(context, getResident);
   } finally {
+    await context.tasks.waitUntilIdle();
     await context.db.close();
   }
 }

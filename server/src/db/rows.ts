@@ -173,6 +173,17 @@ export interface Tables {
   media: MediaRow;
   blocks: { blocker_id: string; blocked_id: string; created_at: string };
   reports: ReportRow;
+  push_tokens: {
+    token: string;
+    user_id: string;
+    session_id: string;
+    platform: string;
+    updated_at: string;
+  };
+  /** A user without a row has every toggle on. */
+  notification_prefs: { user_id: string; messages: number; posts: number; mail: number };
+  /** Exists from an unacknowledged message push until the user is back. */
+  unread_reminders: { user_id: string; created_at: string; sent_at: string | null };
   read_marks: { conversation_id: string; user_id: string; sequence: number; last_read_at: string };
 }
 
@@ -183,6 +194,7 @@ interface DerivedViews {
   residents: ResidentRow;
   former_residents: { user_id: string; is_deleted: number };
   join_requests: JoinRequestRow;
+  unread_messages: Pick<MessageRow, 'created_at'>;
   own_open_reports: Pick<ReportRow, 'target_type' | 'target_id'>;
   conversations: VisibleConversationRow;
   conversation_summaries: ConversationSummaryRow;

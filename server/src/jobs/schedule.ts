@@ -1,8 +1,12 @@
 import { MINUTE_MS } from '../clock.js';
 import type { Context } from '../context.js';
+import { sendUnreadReminders } from '../modules/notifications/unread-reminders.js';
 import { runCleanup } from './cleanup.js';
 
-const JOBS = [{ name: 'cleanup', intervalMs: 15 * MINUTE_MS, run: runCleanup }];
+const JOBS = [
+  { name: 'cleanup', intervalMs: 15 * MINUTE_MS, run: runCleanup },
+  { name: 'unreadReminders', intervalMs: MINUTE_MS, run: sendUnreadReminders },
+];
 
 /** Runs each job now and then at its interval. Returns a function that stops the schedule. */
 export function scheduleJobs(context: Context): () => void {

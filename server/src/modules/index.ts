@@ -11,6 +11,8 @@ import { healthRoutes } from './health/routes.js';
 import { meRoutes } from './me/routes.js';
 import { mediaRoutes } from './media/routes.js';
 import { membershipRoutes } from './memberships/routes.js';
+import { notificationRoutes } from './notifications/routes.js';
+import { pageRoutes } from './pages/routes.js';
 import { postRoutes } from './posts/routes.js';
 import { reportRoutes } from './reports/routes.js';
 
@@ -27,7 +29,9 @@ export const routes: Record<string, Route> = {
   ...mediaRoutes,
   ...blockRoutes,
   ...reportRoutes,
+  ...notificationRoutes,
   ...accountRoutes,
+  ...pageRoutes,
 };
 
 /** Every event that clients emit, by event name. */

@@ -4,6 +4,7 @@ import type { Context } from '../context.js';
 import { toApiError } from '../error-mapping.js';
 import { authenticate } from '../modules/auth/sessions.js';
 import { clientEvents } from '../modules/index.js';
+import { rearmUnreadReminder } from '../modules/notifications/unread-reminders.js';
 import type { ClientEvent } from './client-event.js';
 import type { UserSocket } from './realtime.js';
 
@@ -31,7 +32,11 @@ export function acceptSockets(context: Context, httpServer: HttpServer): void {
   });
 
   io.on('connection', (socket) => {
-    void socket.join(socket.data.userId);
+    const { userId } = socket.data;
+    void socket.join(userId);
+    context.tasks.start('rearmUnreadReminder', () =>
+      context.db.runAsSystem((system) => rearmUnreadReminder(system, userId)),
+    );
     for (const [name, event] of Object.entries(clientEvents)) {
       socket.on(name, (...args: unknown[]) => void dispatchEvent(context, socket, event, args));
     }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { messageSchema, readReceiptSchema } from '../modules/chat/schemas.js';
 import { postSchema } from '../modules/posts/schemas.js';
+import { pushPayloadSchema } from '../push/push-sender.js';
 
 const emptyPayloadSchema = z.object({});
 const postIdSchema = z.object({ postId: z.uuid() });
@@ -15,6 +16,7 @@ export const serverEventsSchema = z
     'post:updated': postIdSchema,
     'post:deleted': postIdSchema,
     'reports:changed': emptyPayloadSchema,
+    push: pushPayloadSchema,
     'me:changed': emptyPayloadSchema,
     'members:changed': emptyPayloadSchema,
   })

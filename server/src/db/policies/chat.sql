@@ -77,3 +77,9 @@ CREATE TEMP VIEW conversation_summaries AS
   LEFT JOIN main.read_marks neighbor_mark
     ON neighbor_mark.conversation_id = conversation.id
    AND neighbor_mark.user_id = conversation.neighbor_id;
+
+CREATE TEMP VIEW unread_messages AS
+  SELECT message.created_at FROM conversation_summaries conversation
+  CROSS JOIN main.messages message
+  WHERE message.conversation_id = conversation.id AND message.sequence > conversation.read_sequence
+    AND message.sender_id = conversation.neighbor_id AND message.deleted_at IS NULL;

@@ -32,6 +32,8 @@ async function erasePersonalData(
   await system.delete('sign_in_links', { email: user.email });
   await system.delete('sign_in_failures', { email: user.email });
   await system.delete('sessions', { user_id: userId });
+  await system.delete('notification_prefs', { user_id: userId });
+  await system.delete('unread_reminders', { user_id: userId });
   await system.delete('blocks', { blocker_id: userId });
   await system.delete('blocks', { blocked_id: userId });
   await system.update('reports', { reported_user_id: userId }, { snapshot_text: null });

@@ -1,5 +1,6 @@
 import { getTimestamp } from '../../clock.js';
 import type { Context } from '../../context.js';
+import { rearmUnreadReminder } from '../notifications/unread-reminders.js';
 import { requireConversation } from './access.js';
 import type { ReadReceipt, ReadRequest } from './schemas.js';
 
@@ -21,6 +22,7 @@ export async function markConversationRead(
       sequence: newSequence,
       last_read_at: getTimestamp(clock),
     });
+    await trx.runAsSystem((system) => rearmUnreadReminder(system, userId));
     return { sequence: newSequence, recipientIds: [conversation.neighbor_id, userId] };
   });
   const receipt = { conversationId, userId, sequence };

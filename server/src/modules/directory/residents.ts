@@ -8,6 +8,11 @@ export function listResidentIds(trx: Transaction): Promise<string[]> {
   return trx.from('residents').pluck('user_id');
 }
 
+export async function readOwnName(trx: Transaction): Promise<string> {
+  const [displayName] = await trx.from('users').pluck('display_name');
+  return displayName ?? '';
+}
+
 export function findResident(trx: Transaction, userId: string): Promise<ResidentRow | undefined> {
   return trx.from('residents').where({ user_id: userId }).first();
 }
@@ -41,4 +46,8 @@ export function toProfileSummary(
     apartmentLabel: row.apartment_label,
     avatarPath: row.avatar_path,
   };
+}
+
+export function getDisplayName(person: Person): string {
+  return person.status === 'resident' ? person.displayName : '';
 }

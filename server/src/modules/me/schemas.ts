@@ -3,6 +3,7 @@ import { createLineSchema, createTextSchema } from '../../validation.js';
 import { buildingSchema } from '../buildings/schemas.js';
 import { mediaPathSchema } from '../media/schemas.js';
 import { membershipSchema } from '../memberships/schemas.js';
+import { notificationPrefsSchema } from '../notifications/schemas.js';
 
 export const profileRequestSchema = z
   .object({
@@ -29,6 +30,7 @@ const userSchema = z
 export const meSchema = z
   .object({
     user: userSchema,
+    notificationPrefs: notificationPrefsSchema,
     membership: z.union([membershipSchema, z.null()]),
     building: z.union([buildingSchema, z.null()]),
     endedMembership: z

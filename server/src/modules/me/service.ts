@@ -8,6 +8,7 @@ import { listResidentIds } from '../directory/residents.js';
 import { attachPhotos, markPhotosDeleted } from '../media/attachments.js';
 import { purgeDeletedPhotos } from '../media/service.js';
 import { isOpenMembership, toMembership, toProfileColumns } from '../memberships/records.js';
+import { readNotificationPrefs } from '../notifications/preferences.js';
 import type { Me, ProfileRequest } from './schemas.js';
 
 export function getMe({ db }: Context, userId: string): Promise<Me> {
@@ -69,7 +70,13 @@ async function readMe(trx: Transaction): Promise<Me> {
     .first();
   const building = await trx.from('buildings').first();
 
-  const me: Me = { user: toUser(user), membership: null, building: null, endedMembership: null };
+  const me: Me = {
+    user: toUser(user),
+    notificationPrefs: await readNotificationPrefs(trx),
+    membership: null,
+    building: null,
+    endedMembership: null,
+  };
   if (!membership || !building) return me;
   if (!isOpenMembership(membership)) {
     return { ...me, endedMembership: toEndedMembership(membership, building) };

@@ -4,6 +4,7 @@ import type { Transaction } from '../../db/transaction.js';
 import { ApiError, requireRow } from '../../errors.js';
 import { createFieldError } from '../../validation.js';
 import { listResidentIds } from '../directory/residents.js';
+import { notifyAboutBuilding } from '../notifications/building-pushes.js';
 
 async function requireApprovedMembership(trx: Transaction, id: string): Promise<MembershipRow> {
   const membership = await trx.from('memberships').where({ id, status: 'approved' }).first();
@@ -55,6 +56,11 @@ export async function setMemberRole(
     return { previous: membership, residentIds: await listResidentIds(trx) };
   });
   if (previous.role === role) return;
+  if (role === 'admin') {
+    notifyAboutBuilding(context, 'promoted', previous.building_id, {
+      recipientIds: [previous.user_id],
+    });
+  }
   realtime.emit([previous.user_id], 'me:changed', {});
   realtime.emit(residentIds, 'members:changed', {});
 }

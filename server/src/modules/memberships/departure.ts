@@ -1,11 +1,13 @@
 import { getTimestamp, type Clock } from '../../clock.js';
 import type { Context } from '../../context.js';
 import type { SystemTransaction } from '../../db/transaction.js';
+import { notifyAboutBuilding } from '../notifications/building-pushes.js';
 import { isOpenMembership } from './records.js';
 
 /** The users who must be told that a membership ended. */
 export interface Departure {
   userId: string;
+  buildingId: string;
   residentIds: string[];
   /** The resident who became admin, if the last admin left. */
   successorIds: string[];
@@ -39,7 +41,13 @@ export async function endMembership(
     .where({ building_id: buildingId, status: 'approved' })
     .orderBy(['decided_at', 'rowid']);
   const residentIds = residents.map((resident) => resident.user_id);
-  const departure: Departure = { userId, residentIds, successorIds: [], rejectedIds: [] };
+  const departure: Departure = {
+    userId,
+    buildingId,
+    residentIds,
+    successorIds: [],
+    rejectedIds: [],
+  };
 
   const [successor] = residents;
   if (!successor)
@@ -64,7 +72,9 @@ async function archiveBuilding(
 }
 
 export function announceDeparture(context: Context, departure: Departure): void {
-  const { userId, residentIds, successorIds, rejectedIds } = departure;
+  const { userId, buildingId, residentIds, successorIds, rejectedIds } = departure;
   context.realtime.emit([userId, ...successorIds, ...rejectedIds], 'me:changed', {});
   context.realtime.emit(residentIds, 'members:changed', {});
+  notifyAboutBuilding(context, 'promoted', buildingId, { recipientIds: successorIds });
+  notifyAboutBuilding(context, 'rejected', buildingId, { recipientIds: rejectedIds });
 }

@@ -3,6 +3,8 @@ import type { Context } from '../../context.js';
 import { ApiError, requireRow } from '../../errors.js';
 import { fetchPage, type Page } from '../../pagination.js';
 import { listResidentIds, toProfileSummary } from '../directory/residents.js';
+import { notifyAboutBuilding } from '../notifications/building-pushes.js';
+import { notifyUsers } from '../notifications/notify.js';
 import { insertMembership, listAdminIds, toMembership } from './records.js';
 import type { Decision, JoinRequest, Membership } from './schemas.js';
 
@@ -17,7 +19,7 @@ export async function createJoinRequest(
   await rateLimiter.consume('joinPerUser', userId);
   await rateLimiter.consume('joinPerIp', clientIp);
 
-  const { membership, adminIds } = await db.runAsSystem(async (system) => {
+  const { membership, adminIds, applicant } = await db.runAsSystem(async (system) => {
     const building = await system.table('buildings').where({ invite_code: inviteCode }).first();
     if (!building) {
       throw new ApiError('invite_code_not_found', 'inviteCode matches no building', {
@@ -33,11 +35,17 @@ export async function createJoinRequest(
         requested_at: getTimestamp(clock),
         decided_at: null,
       }),
+      applicant: await system.table('users').where({ id: userId }).first(),
       adminIds: await listAdminIds(system, building.id),
     };
   });
   realtime.emit([userId], 'me:changed', {});
   realtime.emit(adminIds, 'members:changed', {});
+  notifyUsers(context, {
+    senderId: userId,
+    recipientIds: adminIds,
+    payload: { type: 'joinRequest', subject: applicant?.display_name ?? '' },
+  });
   return toMembership(membership);
 }
 
@@ -71,6 +79,7 @@ export async function decideJoinRequest(
   decision: Decision,
 ): Promise<Membership> {
   const { db, clock, realtime } = context;
+  const status = decision === 'approve' ? 'approved' : 'rejected';
   const { membership, residentIds } = await db.runAsUser(adminId, async (trx) => {
     const request = requireRow(
       await trx.from('memberships').where({ id: membershipId }).first(),
@@ -83,7 +92,7 @@ export async function decideJoinRequest(
       );
     }
     const changes = {
-      status: decision === 'approve' ? 'approved' : 'rejected',
+      status,
       decided_at: getTimestamp(clock),
       decided_by: adminId,
     } as const;
@@ -92,5 +101,8 @@ export async function decideJoinRequest(
   });
   realtime.emit([membership.user_id], 'me:changed', {});
   realtime.emit(residentIds, 'members:changed', {});
+  notifyAboutBuilding(context, status, membership.building_id, {
+    recipientIds: [membership.user_id],
+  });
   return toMembership(membership);
 }

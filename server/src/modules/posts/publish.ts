@@ -1,8 +1,9 @@
 import { getTimestamp } from '../../clock.js';
 import type { Context } from '../../context.js';
 import type { ResidentActor } from '../auth/access.js';
-import { listResidentIds } from '../directory/residents.js';
+import { getDisplayName, listResidentIds } from '../directory/residents.js';
 import { attachPhotos } from '../media/attachments.js';
+import { createPreview, notifyUsers } from '../notifications/notify.js';
 import { readPost } from './assemble.js';
 import { assertHasContent } from './rules.js';
 import type { Post, PostRequest } from './schemas.js';
@@ -36,5 +37,16 @@ export async function publishPost(
     return { post: newPost, recipientIds: await listResidentIds(trx) };
   });
   realtime.emit(recipientIds, 'post:new', post);
+  notifyUsers(context, {
+    senderId: userId,
+    recipientIds,
+    toggle: 'posts',
+    payload: {
+      type: 'post',
+      subject: getDisplayName(post.author),
+      preview: createPreview(post.text),
+      targetId: post.id,
+    },
+  });
   return post;
 }

@@ -8,6 +8,7 @@ import { fetchPage, type Page } from '../../pagination.js';
 import { createFieldError } from '../../validation.js';
 import type { ResidentActor } from '../auth/access.js';
 import { loadPeople } from '../directory/residents.js';
+import { notifyAboutBuilding } from '../notifications/building-pushes.js';
 import type { Report, ReportReceipt, ReportRequest, Resolution } from './schemas.js';
 import { REPORT_TARGETS } from './targets.js';
 
@@ -50,7 +51,13 @@ export async function createReport(
     }
     return { reviewerIds: await listReviewerIds(trx, snapshot.authorId), isNew: !openReport };
   });
-  if (isNew) realtime.emit(reviewerIds, 'reports:changed', {});
+  if (isNew) {
+    realtime.emit(reviewerIds, 'reports:changed', {});
+    notifyAboutBuilding(context, 'report', buildingId, {
+      senderId: userId,
+      recipientIds: reviewerIds,
+    });
+  }
   return { operatorEmail: reviewerIds.length > 0 ? null : config.operatorEmail };
 }
 

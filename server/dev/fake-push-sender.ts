@@ -1,0 +1,24 @@
+import type { PushPayload, PushSender } from '../src/push/push-sender.js';
+
+export interface RecordedPush {
+  userId: string;
+  payload: PushPayload;
+}
+
+export interface FakePushSender extends PushSender {
+  /** Oldest first. */
+  sentPushes: RecordedPush[];
+}
+
+/** Records each send, and forwards every call to sender. */
+export function createFakePushSender(sender: PushSender): FakePushSender {
+  const sentPushes: RecordedPush[] = [];
+  return {
+    sentPushes,
+    register: (token) => sender.register(token),
+    send(userId, payload) {
+      sentPushes.push({ userId, payload });
+      return sender.send(userId, payload);
+    },
+  };
+}
