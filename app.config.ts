@@ -31,6 +31,8 @@ const config: ExpoConfig = {
       },
     ],
     'expo-localization',
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
+    './plugins/with-firebase-auto-init-disabled',
     'expo-secure-store',
     [
       'expo-splash-screen',

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { ConversationListItem } from '@/components/chat/conversation-list-item';
 import { TabScreen } from '@/components/navigation/tab-screen';
+import { PermissionBanner } from '@/components/notifications/permission-banner';
 import { OfflineBanner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -15,12 +16,15 @@ export default function ConversationsScreen() {
   const { t } = useTranslation();
   const query = useConversationsQuery();
   const emptyState = (
-    <EmptyState title={t('conversations.empty')}>
-      <Button
-        label={t('conversations.openDirectory')}
-        onPress={() => router.navigate('/directory')}
-      />
-    </EmptyState>
+    <>
+      <PermissionBanner message={t('notifications.messagesReason')} />
+      <EmptyState title={t('conversations.empty')}>
+        <Button
+          label={t('conversations.openDirectory')}
+          onPress={() => router.navigate('/directory')}
+        />
+      </EmptyState>
+    </>
   );
   return (
     <TabScreen
@@ -41,6 +45,9 @@ export default function ConversationsScreen() {
             data={conversations}
             keyExtractor={(conversation) => conversation.id}
             renderRow={(conversation) => <ConversationListItem conversation={conversation} />}
+            ListHeaderComponent={
+              <PermissionBanner message={t('notifications.messagesReason')} className="mb-3" />
+            }
             onRefresh={query.refetch}
           />
         )}

@@ -3,6 +3,7 @@ import { TabScreen } from '@/components/navigation/tab-screen';
 import { AccountSection } from '@/components/settings/account-section';
 import { BuildingSection } from '@/components/settings/building-section';
 import { LinkRow } from '@/components/settings/link-row';
+import { NotificationSection } from '@/components/settings/notification-section';
 import { PrivacySection } from '@/components/settings/privacy-section';
 import { Avatar } from '@/components/ui/avatar';
 import { OfflineBanner } from '@/components/ui/banner';
@@ -29,6 +30,7 @@ export default function SettingsScreen() {
           </RowGroup>
         )}
         <BuildingSection />
+        <NotificationSection />
         <PrivacySection />
         <AccountSection />
       </ScrollContent>

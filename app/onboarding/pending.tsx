@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { BrandHeader } from '@/components/navigation/brand-header';
+import { PermissionBanner } from '@/components/notifications/permission-banner';
 import { OfflineBanner } from '@/components/ui/banner';
 import { BuildingIllustration } from '@/components/ui/building-illustration';
 import { Button } from '@/components/ui/button';
@@ -56,6 +57,7 @@ export default function PendingScreen() {
             title={t('pending.finalStep')}
           />
         </RowGroup>
+        <PermissionBanner message={t('notifications.approvalReason')} />
         <Button
           className="mt-auto"
           variant="secondary"

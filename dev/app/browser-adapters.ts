@@ -1,4 +1,5 @@
 import type { PlatformAdapters } from '@/platform/adapters';
+import { browserNotifications } from './browser-notifications';
 import { browserPhotos, loadBrowserPhotos } from './browser-photos';
 
 const photosLoaded = loadBrowserPhotos();
@@ -11,6 +12,7 @@ export const browserAdapters: PlatformAdapters = {
     removeItem: async (key) => localStorage.removeItem(key),
   },
   photos: browserPhotos,
+  notifications: browserNotifications,
   sharing: {
     shareText: async (text) => void prompt('Share', text),
   },

@@ -5,13 +5,15 @@ import { BUILDING_KEY, queryClient, updateCachedData } from '@/api/query-client'
 import type { Conversation, Message, ReadReceipt } from '@/api/schema';
 import { conversationService } from '@/services/conversation-service';
 import { getUserId } from '@/state/session-store';
+import { getProfile } from '@/utils/people';
 
 const listOptions = queryOptions({
   queryKey: [BUILDING_KEY, 'conversations'],
   queryFn: () => fetchAllPages(conversationService.listConversations),
 });
 
-const getDetailKey = (id: string) => [BUILDING_KEY, 'conversation', id];
+const DETAIL_KEY = [BUILDING_KEY, 'conversation'];
+const getDetailKey = (id: string) => [...DETAIL_KEY, id];
 
 const sortByLastMessage = (conversations: Conversation[]) =>
   orderBy(conversations, [(conversation) => conversation.lastMessage?.createdAt], ['desc']);
@@ -21,6 +23,10 @@ const sumUnreadCounts = (conversations: Conversation[]) =>
 
 export function useConversationsQuery() {
   return useQuery({ ...listOptions, select: sortByLastMessage });
+}
+
+export async function fetchRecentConversations(count: number): Promise<Conversation[]> {
+  return sortByLastMessage(await queryClient.fetchQuery(listOptions)).slice(0, count);
 }
 
 export function useUnreadCount(): number {
@@ -45,10 +51,13 @@ function findListedConversation(id: string): Conversation | undefined {
 
 /** Resolves to the id of the conversation with userId. */
 export async function openConversation(userId: string): Promise<string> {
-  const listedConversation = queryClient
-    .getQueryData(listOptions.queryKey)
-    ?.find(({ neighbor }) => neighbor.status === 'resident' && neighbor.userId === userId);
-  if (listedConversation) return listedConversation.id;
+  const cachedConversation = [
+    ...(queryClient.getQueryData(listOptions.queryKey) ?? []),
+    ...queryClient
+      .getQueriesData<Conversation>({ queryKey: DETAIL_KEY })
+      .flatMap(([, data]) => data ?? []),
+  ].find(({ neighbor }) => getProfile(neighbor)?.userId === userId);
+  if (cachedConversation) return cachedConversation.id;
 
   const conversation = await conversationService.openConversation(userId);
   queryClient.setQueryData(getDetailKey(conversation.id), conversation);

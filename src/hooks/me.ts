@@ -1,10 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
-import { queryClient } from '@/api/query-client';
-import type { Me, ProfileRequest } from '@/api/schema';
+import { queryClient, updateCachedData } from '@/api/query-client';
+import type { Me, NotificationPrefs, ProfileRequest } from '@/api/schema';
 import { getAdapters } from '@/config/runtime';
 import { meService } from '@/services/me-service';
 import { mediaService } from '@/services/media-service';
-import { useUserId } from '@/state/session-store';
+import { useDataOwnerStore, useUserId } from '@/state/session-store';
 import { clearPrivateData } from '@/storage/clear-private-data';
 
 const ME_KEY = ['me'];
@@ -58,5 +58,24 @@ export async function uploadAvatar(
     return (await mediaService.uploadPhoto(fileName, 'avatar', onProgress)).path;
   } finally {
     getAdapters().photos.deletePhoto(fileName);
+  }
+}
+
+/** Shows the new value at once, and restores the old one if the request fails. */
+export async function setNotificationPref(
+  toggle: keyof NotificationPrefs,
+  isEnabled: boolean,
+): Promise<void> {
+  const cacheValue = (value: boolean) =>
+    updateCachedData<Me>(ME_KEY, (me) => ({
+      ...me,
+      notificationPrefs: { ...me.notificationPrefs, [toggle]: value },
+    }));
+  cacheValue(isEnabled);
+  try {
+    await meService.updateNotificationPrefs({ [toggle]: isEnabled });
+  } catch (error) {
+    cacheValue(!isEnabled);
+    throw error;
   }
 }

@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { queryOptions, useQuery } from '@tanstack/react-query';
 import { fetchAllPages } from '@/api/pagination';
 import { BUILDING_KEY, queryClient } from '@/api/query-client';
 import type { Decision, Role } from '@/api/schema';
@@ -8,12 +8,13 @@ import { refetchMe, useIsAdmin } from './me';
 const MEMBERS_KEY = [BUILDING_KEY, 'members'];
 
 /** Loads the whole directory, so that it can be searched offline. */
-export function useResidentsQuery() {
-  return useQuery({
-    queryKey: [...MEMBERS_KEY, 'residents'],
-    queryFn: () => fetchAllPages(memberService.listResidents),
-  });
-}
+const residentsOptions = queryOptions({
+  queryKey: [...MEMBERS_KEY, 'residents'],
+  queryFn: () => fetchAllPages(memberService.listResidents),
+});
+
+export const useResidentsQuery = () => useQuery(residentsOptions);
+export const prefetchResidents = () => queryClient.prefetchQuery(residentsOptions);
 
 export function useJoinRequestsQuery() {
   return useQuery({

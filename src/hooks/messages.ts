@@ -1,4 +1,4 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { infiniteQueryOptions, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import {
   flattenPages,
   mapPages,
@@ -18,8 +18,8 @@ const getMessagesKey = (conversationId: string) => [BUILDING_KEY, 'messages', co
 const sortOldestFirst = (pages: Pages<Message>) =>
   flattenPages(pages).sort((first, second) => first.sequence - second.sequence);
 
-export function useMessagesQuery(conversationId: string) {
-  return useInfiniteQuery({
+function getHistoryOptions(conversationId: string) {
+  return infiniteQueryOptions({
     queryKey: getMessagesKey(conversationId),
     queryFn: ({ pageParam }) => conversationService.listMessages(conversationId, pageParam),
     ...pagingOptions,
@@ -27,11 +27,19 @@ export function useMessagesQuery(conversationId: string) {
   });
 }
 
+export const useMessagesQuery = (conversationId: string) =>
+  useInfiniteQuery(getHistoryOptions(conversationId));
+export const prefetchMessages = (conversationId: string) =>
+  queryClient.prefetchInfiniteQuery(getHistoryOptions(conversationId));
+
 export function cacheNewMessage(message: Message): void {
   updateCachedData<Pages<Message>>(getMessagesKey(message.conversationId), (pages) =>
     prependItem(pages, message),
   );
   cacheLastMessage(message);
+  // A chat that has just received a message must be readable offline.
+  if (!queryClient.getQueryState(getMessagesKey(message.conversationId)))
+    void prefetchMessages(message.conversationId);
   // Removed last, so that the bubble is never absent from both the queue and the cache.
   removeQueuedMessage(message.id);
 }

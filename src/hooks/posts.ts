@@ -1,4 +1,4 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { infiniteQueryOptions, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { noop } from 'es-toolkit';
 import {
   flattenPages,
@@ -16,14 +16,17 @@ import { postService } from '@/services/post-service';
 const FEED_KEY = [BUILDING_KEY, 'feed'];
 const getPostKey = (postId: string) => [BUILDING_KEY, 'post', postId];
 
-export function useFeedQuery() {
-  return useInfiniteQuery({
+function getFeedOptions() {
+  return infiniteQueryOptions({
     queryKey: FEED_KEY,
     queryFn: ({ pageParam }) => postService.listFeed(pageParam),
     ...pagingOptions,
     select: flattenPages<Post>,
   });
 }
+
+export const useFeedQuery = () => useInfiniteQuery(getFeedOptions());
+export const prefetchFeed = () => queryClient.prefetchInfiniteQuery(getFeedOptions());
 
 function findFeedPost(postId: string): Post | undefined {
   const feeds = queryClient.getQueriesData<Pages<Post>>({ queryKey: FEED_KEY });

@@ -3,6 +3,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { reconnectSocket, restartSocket } from '@/api/socket-client';
 import { getApiUrl } from '@/config/runtime';
+import { flushCache } from '@/storage/cache-persistence';
 
 /** Feeds the foreground and network state to the query cache and the socket. */
 export function watchDeviceState(): void {
@@ -28,6 +29,7 @@ export function watchDeviceState(): void {
     const subscription = AppState.addEventListener('change', (appState) => {
       setFocused(appState === 'active');
       if (appState === 'active') reconnectSocket();
+      else void flushCache();
     });
     return () => subscription.remove();
   });

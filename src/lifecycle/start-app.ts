@@ -1,5 +1,7 @@
+import { noop } from 'es-toolkit';
 import { setAccessErrorHandlers } from '@/api/http-client';
 import { refetchMe } from '@/hooks/me';
+import { restoreCache } from '@/storage/cache-persistence';
 import { deleteUnusedPhotos } from '@/storage/local-photos';
 import { hydrateStores } from '@/storage/persisted-store';
 import { watchDeviceState } from './device-state';
@@ -8,8 +10,9 @@ import { expireSession, restoreSession } from './session';
 /** Loads the stored state and opens the connections. Resolves once the first screen is known. */
 export async function startApp(): Promise<void> {
   setAccessErrorHandlers({ onUnauthenticated: expireSession, onForbidden: refetchMe });
+  // The app starts without the cache if that cannot be read.
+  await Promise.all([hydrateStores(), restoreCache().catch(noop)]);
   watchDeviceState();
-  await hydrateStores();
   await restoreSession();
   deleteUnusedPhotos();
 }

@@ -26,9 +26,35 @@ export interface PhotoAdapter {
   clearImageCache(): Promise<void>;
 }
 
+export type NotificationChannel = 'messages' | 'posts' | 'building';
+
+/** blocked means that only the system's settings can grant the permission. */
+export type NotificationPermission = 'granted' | 'requestable' | 'blocked';
+
+export interface LocalNotification {
+  title: string;
+  body: string;
+  channel: NotificationChannel;
+  /** The route that a tap opens. A notification replaces an earlier one with the same href. */
+  href: string;
+}
+
+export interface NotificationAdapter {
+  createChannels(names: Record<NotificationChannel, string>): Promise<void>;
+  getPermission(): Promise<NotificationPermission>;
+  requestPermission(): Promise<void>;
+  show(notification: LocalNotification): Promise<void>;
+  dismiss(href: string): Promise<void>;
+  dismissAll(): Promise<void>;
+  setBadgeCount(count: number): Promise<void>;
+  /** Also reports the tap that launched the app. Returns a function that unsubscribes. */
+  subscribeToTaps(onTap: (href: string) => void): () => void;
+}
+
 /** The capabilities that only a phone has. An entry point passes them to createApp. */
 export interface PlatformAdapters {
   secureStorage: SecureStorageAdapter;
   sharing: SharingAdapter;
   photos: PhotoAdapter;
+  notifications: NotificationAdapter;
 }

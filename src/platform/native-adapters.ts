@@ -1,6 +1,7 @@
 import type { PlatformAdapters } from './adapters';
+import { notifications } from './native/notifications';
 import { photos } from './native/photos';
 import { secureStorage } from './native/secure-storage';
 import { sharing } from './native/sharing';
 
-export const nativeAdapters: PlatformAdapters = { secureStorage, sharing, photos };
+export const nativeAdapters: PlatformAdapters = { secureStorage, sharing, photos, notifications };

@@ -4,6 +4,7 @@ import { refetchMe } from '@/hooks/me';
 import { useConnectionStore } from '@/state/connection-store';
 import { eventHandlers } from './event-handlers';
 import { cancelQueueRetry, flushMessageQueue } from './message-queue';
+import { registerPushToken } from './push';
 import { flushReadMarks } from './read-marks';
 
 const OFFLINE_DELAY_MS = 1000;
@@ -32,6 +33,9 @@ async function resynchronize(): Promise<void> {
   // A fetch that started before the connection can lack an event from that interval.
   await queryClient.cancelQueries();
   await queryClient.invalidateQueries();
+  useConnectionStore.setState((state) => ({
+    synchronizationCount: state.synchronizationCount + 1,
+  }));
 }
 
 export function startRealtime(sessionToken: string): void {
@@ -51,6 +55,7 @@ export function startRealtime(sessionToken: string): void {
   socket.on('connect_error', handleConnectionLoss);
   socket.on('connect', () => {
     clearOfflineStatus();
+    void registerPushToken();
     void resynchronize();
   });
 }

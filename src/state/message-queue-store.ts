@@ -1,6 +1,7 @@
 import type { ClientErrorCode } from '@/api/api-error';
 import { getAdapters } from '@/config/runtime';
 import { createPersistedStore } from '@/storage/persisted-store';
+import { countBytes, MAX_VALUE_BYTES } from '@/storage/value-size';
 import type { MessageDraft } from './draft-stores';
 
 export interface QueuedMessage extends MessageDraft {
@@ -19,6 +20,11 @@ interface MessageQueueState {
 export const useMessageQueueStore = createPersistedStore<MessageQueueState>('message-queue', {
   messages: [],
 });
+
+/** Tells whether one more message could make the queue too large to read back from storage. */
+export function isQueueFull(): boolean {
+  return countBytes(JSON.stringify(useMessageQueueStore.getState())) > MAX_VALUE_BYTES;
+}
 
 export function appendQueuedMessage(message: QueuedMessage): void {
   useMessageQueueStore.setState(({ messages }) => ({ messages: [...messages, message] }));

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 import { getErrorText } from '@/i18n/error-text';
+import type { LocalNotification } from '@/platform/adapters';
 
 export interface SheetContent {
   title: string;
@@ -17,9 +18,14 @@ export interface ToastContent {
 interface OverlayState {
   sheet: SheetContent | null;
   toast: ToastContent | null;
+  notification: LocalNotification | null;
 }
 
-export const useOverlayStore = create<OverlayState>(() => ({ sheet: null, toast: null }));
+export const useOverlayStore = create<OverlayState>(() => ({
+  sheet: null,
+  toast: null,
+  notification: null,
+}));
 
 export function showSheet(sheet: SheetContent): void {
   Keyboard.dismiss();

@@ -2,8 +2,9 @@ import { BUILDING_KEY, queryClient } from '@/api/query-client';
 import { getAdapters } from '@/config/runtime';
 import { useMessageDraftStore, usePostDraftStore } from '@/state/draft-stores';
 import { useMessageQueueStore } from '@/state/message-queue-store';
-import { closeSheet } from '@/state/overlay-store';
+import { useOverlayStore } from '@/state/overlay-store';
 import { useReadMarkStore } from '@/state/read-mark-store';
+import { flushCache } from './cache-persistence';
 import { deleteUnusedPhotos } from './local-photos';
 import { resetStore } from './persisted-store';
 
@@ -16,10 +17,16 @@ import { resetStore } from './persisted-store';
 export async function clearPrivateData(
   endedScope: 'building' | 'session' | 'account',
 ): Promise<void> {
-  closeSheet();
+  useOverlayStore.setState({ sheet: null, notification: null });
   queryClient.removeQueries({ queryKey: endedScope === 'building' ? [BUILDING_KEY] : [] });
   if (endedScope !== 'session') clearUnsentData();
-  await getAdapters().photos.clearImageCache();
+  const { photos, notifications } = getAdapters();
+  await Promise.allSettled([
+    flushCache(),
+    photos.clearImageCache(),
+    notifications.dismissAll(),
+    notifications.setBadgeCount(0),
+  ]);
 }
 
 function clearUnsentData(): void {

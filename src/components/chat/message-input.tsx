@@ -11,6 +11,8 @@ import { getAdapters } from '@/config/runtime';
 import type { PhotoSource } from '@/platform/adapters';
 import { enqueueMessage } from '@/realtime/message-queue';
 import { takeMessageDraft, updateMessageDraft, useMessageDraftStore } from '@/state/draft-stores';
+import { isQueueFull } from '@/state/message-queue-store';
+import { showToast } from '@/state/overlay-store';
 import { playSendHaptic } from '@/utils/haptics';
 import { MessageQuote } from './message-quote';
 
@@ -41,6 +43,10 @@ export function MessageInput({
   }
 
   function sendDraft(): void {
+    if (isQueueFull()) {
+      showToast(t('chat.queueFull'), 'error');
+      return;
+    }
     // A double tap finds no draft the second time.
     const draft = takeMessageDraft(conversationId);
     if (!draft) return;
