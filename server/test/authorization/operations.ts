@@ -53,6 +53,7 @@ const BUILDING = { name: 'Les Tilleuls', addressLine: 'Paris' };
 /** The expected HTTP status of each operation of openapi.json, by caller. */
 export const OPERATION_ROWS: Record<string, OperationRow> = {
   'get /health': { expected: allowEveryone(200) },
+  'get /open': { expected: allowEveryone(200) },
   'post /auth/link': {
     expected: allowEveryone(204),
     getRequest: () => ({ body: { email: 'new@example.org' } }),
@@ -71,6 +72,14 @@ export const OPERATION_ROWS: Record<string, OperationRow> = {
   'put /me/profile': {
     expected: allowUsers(200),
     getRequest: () => ({ body: { displayName: 'Marie', apartmentLabel: '2B' } }),
+  },
+  'put /me/push-token': {
+    expected: allowUsers(204),
+    getRequest: () => ({ body: { token: 'installation', platform: 'ios' } }),
+  },
+  'put /me/notification-prefs': {
+    expected: allowUsers(200),
+    getRequest: () => ({ body: { posts: false } }),
   },
   'delete /me/membership': { expected: allowUsers(204) },
   'post /buildings': { expected: allowNonMembers(200), getRequest: () => ({ body: BUILDING }) },

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import supertest from 'supertest';
+import { MINUTE_MS } from '../../src/clock.js';
 import type { MembershipRow } from '../../src/db/rows.js';
 import { startTestServer, type TestServer } from './test-server.js';
 
@@ -22,6 +23,12 @@ export async function signIn(server: TestServer, email = `${randomUUID()}@exampl
 }
 
 export type TestUser = Awaited<ReturnType<typeof signIn>>;
+
+/** Advances the clock past the sign-in link cooldown, and signs user in again. */
+export function createSecondSession(server: TestServer, user: TestUser) {
+  server.clock.advance(MINUTE_MS);
+  return signIn(server, user.email);
+}
 
 export async function createTestUser(server: TestServer, profile = {}) {
   const user = await signIn(server);

@@ -3,9 +3,11 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import supertest from 'supertest';
 import { onTestFinished } from 'vitest';
+import { createFakePushSender } from '../../dev/fake-push-sender.js';
 import { parseConfig } from '../../src/config.js';
 import { openDatabase } from '../../src/db/database.js';
 import { createLogger } from '../../src/logger.js';
+import { createSocketPushSender } from '../../src/push/socket-push-sender.js';
 import { createRealtime } from '../../src/realtime/realtime.js';
 import { createServer } from '../../src/server.js';
 import { createFakeClock, createFakeMailer } from './fakes.js';
@@ -39,10 +41,12 @@ export async function startTestServer(environment: NodeJS.ProcessEnv = {}) {
   const logger = createLogger('info', { write: (line) => logLines.push(line) });
   const db = await openDatabase(config.dataDirectory);
   const realtime = createRealtime();
-  const server = createServer({ config, db, realtime, mailer, clock, logger });
+  const pushSender = createFakePushSender(createSocketPushSender({ db, realtime, clock }));
+  const server = createServer({ config, db, realtime, mailer, pushSender, clock, logger });
   const url = `http://127.0.0.1:${await server.listen()}`;
   onTestFinished(() => server.close());
-  return { url, api: supertest(url), context: server.context, config, db, clock, mailer, logLines };
+  const { context } = server;
+  return { url, api: supertest(url), context, config, db, clock, mailer, pushSender, logLines };
 }
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
