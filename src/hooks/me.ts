@@ -61,7 +61,10 @@ export async function uploadAvatar(
   }
 }
 
-/** Shows the new value at once, and restores the old one if the request fails. */
+/** The toggles with requests in flight, and the last value that the server accepted for each. */
+const pendingToggles = new Map<string, { savedValue: boolean; requestCount: number }>();
+
+/** Shows the new value at once, and the saved one after the toggle's last request settles. */
 export async function setNotificationPref(
   toggle: keyof NotificationPrefs,
   isEnabled: boolean,
@@ -71,11 +74,18 @@ export async function setNotificationPref(
       ...me,
       notificationPrefs: { ...me.notificationPrefs, [toggle]: value },
     }));
+  const pending = pendingToggles.get(toggle) ?? { savedValue: !isEnabled, requestCount: 0 };
+  pendingToggles.set(toggle, pending);
+  pending.requestCount += 1;
   cacheValue(isEnabled);
   try {
     await meService.updateNotificationPrefs({ [toggle]: isEnabled });
-  } catch (error) {
-    cacheValue(!isEnabled);
-    throw error;
+    pending.savedValue = isEnabled;
+  } finally {
+    pending.requestCount -= 1;
+    if (pending.requestCount === 0) {
+      pendingToggles.delete(toggle);
+      cacheValue(pending.savedValue);
+    }
   }
 }

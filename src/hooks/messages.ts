@@ -38,7 +38,7 @@ export function cacheNewMessage(message: Message): void {
   );
   cacheLastMessage(message);
   // A chat that has just received a message must be readable offline.
-  if (!queryClient.getQueryState(getMessagesKey(message.conversationId)))
+  if (!queryClient.getQueryData(getMessagesKey(message.conversationId)))
     void prefetchMessages(message.conversationId);
   // Removed last, so that the bubble is never absent from both the queue and the cache.
   removeQueuedMessage(message.id);

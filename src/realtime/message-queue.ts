@@ -30,7 +30,13 @@ export function retryMessage({
   void flushConversation(conversationId);
 }
 
+/** Runs on each new connection, which does not inherit the backoff of the previous one. */
 export function flushMessageQueue(): void {
+  retryDelayMs = MIN_RETRY_DELAY_MS;
+  flushAllConversations();
+}
+
+function flushAllConversations(): void {
   cancelQueueRetry();
   for (const { conversationId } of useMessageQueueStore.getState().messages) {
     void flushConversation(conversationId);
@@ -76,7 +82,7 @@ function scheduleRetry(error: unknown): void {
   if (retryTimeout || !isSocketConnected()) return;
   const retryAfterSeconds = error instanceof ApiError ? error.details.retryAfterSeconds : undefined;
   retryTimeout = setTimeout(
-    flushMessageQueue,
+    flushAllConversations,
     retryAfterSeconds ? retryAfterSeconds * 1000 : retryDelayMs,
   );
   retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);

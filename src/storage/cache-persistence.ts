@@ -40,18 +40,20 @@ export function flushCache(): Promise<void> {
   return writeChangedQueries();
 }
 
+/** Rejects if the entry at key is unreadable or belongs to another version. */
+async function restoreQuery(key: string): Promise<void> {
+  const value = key.startsWith(VERSION_PREFIX) && (await AsyncStorage.getItem(key));
+  if (!value) throw new Error(`key ${key} has no value for the prefix ${VERSION_PREFIX}`);
+  const query = JSON.parse(value) as DehydratedQuery;
+  hydrate(queryClient, { queries: [query], mutations: [] });
+  storedValues.set(query.queryHash, value);
+}
+
 /** Loads the stored queries as stale data, then keeps storage up to date. */
 export async function restoreCache(): Promise<void> {
   const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
   storedValues = new Map();
-  for (const [key, value] of await AsyncStorage.multiGet(keys)) {
-    if (value && key.startsWith(VERSION_PREFIX)) {
-      const query = JSON.parse(value) as DehydratedQuery;
-      storedValues.set(query.queryHash, value);
-      hydrate(queryClient, { queries: [query], mutations: [] });
-    } else {
-      await AsyncStorage.removeItem(key);
-    }
-  }
+  // An entry that is absent from storedValues would stay in storage after a sign-out.
+  await Promise.all(keys.map((key) => restoreQuery(key).catch(() => AsyncStorage.removeItem(key))));
   queryClient.getQueryCache().subscribe(scheduleWrite);
 }
