@@ -24,6 +24,8 @@ module.exports = {
   projects: [
     createProject('ios', ['**/__tests__/*.test.{ts,tsx}', '!**/*.android.test.ts']),
     // Android repeats only the tests whose result can depend on the platform.
-    createProject('android', ['**/__tests__/{screens,native-adapters,*.android}.test.ts']),
+    createProject('android', [
+      '**/__tests__/{screens,native-adapters,native-notifications,*.android}.test.ts',
+    ]),
   ],
 };

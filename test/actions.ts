@@ -52,8 +52,9 @@ export function openRoute(href: Href): Promise<void> {
 export function receiveEvent<Name extends keyof ServerEvents>(
   name: Name,
   payload: ServerEvents[Name],
+  acknowledge?: () => void,
 ): Promise<void> {
-  return runAction(() => fakeSocketServer.emitEvent(name, payload));
+  return runAction(() => fakeSocketServer.emitEvent(name, payload, acknowledge));
 }
 
 export function setAppState(appState: AppStateStatus): Promise<void> {

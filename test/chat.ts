@@ -1,4 +1,5 @@
 import type { Conversation, Message } from '@/api/schema';
+import { fillField, pressButton } from './actions';
 import {
   CONVERSATION_ID,
   createConversation,
@@ -37,6 +38,16 @@ export function acceptMessages(): void {
       }),
     }),
   );
+}
+
+export async function sendText(text: string): Promise<void> {
+  await fillField('Message', text);
+  await pressButton('Send');
+}
+
+/** Returns the text of each send attempt, including the retries. */
+export function getSentTexts() {
+  return fakeSocketServer.getPayloads('message:send').map(({ text }) => text);
 }
 
 export function refuseMessages(): void {

@@ -10,6 +10,7 @@ import type {
   Person,
   Photo,
   Post,
+  PushPayload,
   Report,
   Resident,
   Session,
@@ -91,6 +92,7 @@ export function createMe(overrides: Partial<Me> = {}): Me {
     membership: createMembership(),
     building: createBuilding(),
     endedMembership: null,
+    notificationPrefs: { messages: true, posts: true, mail: true },
     ...overrides,
   };
 }
@@ -175,6 +177,23 @@ export function createMessage(overrides: Partial<Message> = {}): Message {
     replyToMessageId: null,
     createdAt: NOW,
     deletedAt: null,
+    ...overrides,
+  };
+}
+
+/** Returns the messages with sequences 1 to count, oldest first. */
+export function createMessages(count: number, overrides: Partial<Message> = {}): Message[] {
+  return Array.from({ length: count }, (_, index) =>
+    createMessage({ sequence: index + 1, text: `Message ${index + 1}`, ...overrides }),
+  );
+}
+
+export function createPush(overrides: Partial<PushPayload> = {}): PushPayload {
+  return {
+    type: 'message',
+    subject: 'Hugo Petit',
+    preview: 'Coffee?',
+    targetId: CONVERSATION_ID,
     ...overrides,
   };
 }

@@ -1,4 +1,10 @@
-import type { PhotoAdapter, PlatformAdapters } from '@/platform/adapters';
+import type {
+  LocalNotification,
+  NotificationAdapter,
+  NotificationPermission,
+  PhotoAdapter,
+  PlatformAdapters,
+} from '@/platform/adapters';
 
 /** The names of the picked photo files that exist on the fake phone. */
 export const localPhotoFiles = new Set<string>();
@@ -24,6 +30,19 @@ function createFakePhotoAdapter() {
   } satisfies PhotoAdapter;
 }
 
+function createFakeNotificationAdapter() {
+  return {
+    createChannels: jest.fn(async () => {}),
+    getPermission: jest.fn(async (): Promise<NotificationPermission> => 'granted'),
+    requestPermission: jest.fn(async () => {}),
+    show: jest.fn(async (_notification: LocalNotification) => {}),
+    dismiss: jest.fn(async (_href: string) => {}),
+    dismissAll: jest.fn(async () => {}),
+    setBadgeCount: jest.fn(async (_count: number) => {}),
+    subscribeToTaps: jest.fn((_onTap: (href: string) => void) => () => {}),
+  } satisfies NotificationAdapter;
+}
+
 function createFakeAdapters() {
   const secureItems = new Map<string, string>();
   return {
@@ -34,6 +53,7 @@ function createFakeAdapters() {
     },
     sharing: { shareText: jest.fn(async (_text: string) => {}) },
     photos: createFakePhotoAdapter(),
+    notifications: createFakeNotificationAdapter(),
   } satisfies PlatformAdapters;
 }
 

@@ -36,6 +36,7 @@ type FakeResponse = { status: number; data: unknown } | null;
 const handlers = new Map<Route, Handler<FakeResponse>>();
 const pendingResolvers: ((response: FakeResponse) => void)[] = [];
 let requests: RecordedRequest[] = [];
+let isReachable = true;
 
 function matchesRoute({ method, path }: RecordedRequest, route: Route): boolean {
   return new RegExp(`^${route.replace(/{\w+}/g, '[^/]+')}$`).test(`${method} ${path}`);
@@ -53,6 +54,7 @@ async function handleRequest(config: InternalAxiosRequestConfig): Promise<AxiosR
       config.onUploadProgress?.({ progress, loaded: 0, bytes: 0, lengthComputable: true }),
   };
   requests.push(request);
+  if (!isReachable) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
 
   const handler = [...handlers].find(([route]) => matchesRoute(request, route))?.[1];
   if (!handler) console.error(`fakeApi has no handler for ${request.method} ${request.path}`);
@@ -66,8 +68,19 @@ async function handleRequest(config: InternalAxiosRequestConfig): Promise<AxiosR
 
 /** Replaces the transport of axios. The last handler set for a route applies. */
 export const fakeApi = {
+  setReachable(value: boolean): void {
+    isReachable = value;
+  },
+
   setResponse<R extends Route>(route: R, body: ResponseBody<R>): void {
     fakeApi.setHandler(route, () => body);
+  },
+
+  setDelayedResponse<R extends Route>(route: R, body: ResponseBody<R>, delayMs: number): void {
+    fakeApi.setHandler(
+      route,
+      () => new Promise((resolve) => setTimeout(() => resolve(body), delayMs)),
+    );
   },
 
   setHandler<R extends Route>(route: R, getBody: Handler<ResponseBody<R>>): void {
@@ -112,5 +125,6 @@ export function abortPendingRequests(): void {
 export function resetFakeApi(): void {
   handlers.clear();
   requests = [];
+  isReachable = true;
   axios.defaults.adapter = handleRequest;
 }

@@ -7,6 +7,7 @@ type Payload<Name extends EventName> = ClientEvents[Name]['payload'];
 const handlers = new Map<EventName, (payload: never) => unknown>();
 let emittedEvents: { name: EventName; payload: unknown }[] = [];
 let currentSocket: FakeSocket | undefined;
+let isReachable = true;
 
 /** The part of socket.io-client's Socket that the app uses. */
 class FakeSocket {
@@ -28,7 +29,7 @@ class FakeSocket {
   connect(): this {
     this.active = true;
     setTimeout(() => {
-      if (!this.active || this.connected) return;
+      if (!this.active || this.connected || !isReachable) return;
       this.connected = true;
       this.emitter.emit('connect');
     });
@@ -36,11 +37,15 @@ class FakeSocket {
   }
 
   disconnect(): this {
-    const wasConnected = this.connected;
     this.active = false;
+    return this.closeConnection('io client disconnect');
+  }
+
+  closeConnection(reason: string): this {
+    const wasConnected = this.connected;
     this.connected = false;
     for (const reject of this.pendingRejections.splice(0)) reject(new Error('Socket disconnected'));
-    if (wasConnected) this.emitter.emit('disconnect', 'io client disconnect');
+    if (wasConnected) this.emitter.emit('disconnect', reason);
     return this;
   }
 
@@ -48,8 +53,8 @@ class FakeSocket {
     return {
       emitWithAck: async (name: EventName, payload: never): Promise<unknown> => {
         emittedEvents.push({ name, payload });
-        const handler = handlers.get(name);
-        if (handler) return handler(payload);
+        const acknowledgement = handlers.get(name)?.(payload);
+        if (acknowledgement) return acknowledgement;
         return new Promise((_, reject) => {
           this.pendingRejections.push(reject);
           setTimeout(
@@ -70,10 +75,18 @@ export function createFakeSocket(): FakeSocket {
 }
 
 export const fakeSocketServer = {
-  /** An event without a handler is never acknowledged. */
+  setReachable(value: boolean): void {
+    isReachable = value;
+    if (!isReachable) currentSocket?.closeConnection('transport close');
+    else if (currentSocket?.active) currentSocket.connect();
+  },
+
+  /** An event is never acknowledged if it has no handler, or if the handler returns undefined. */
   setHandler<Name extends EventName>(
     name: Name,
-    getAcknowledgement: (payload: Payload<Name>) => ClientEvents[Name]['result'] | ErrorResponse,
+    getAcknowledgement: (
+      payload: Payload<Name>,
+    ) => ClientEvents[Name]['result'] | ErrorResponse | undefined,
   ): void {
     handlers.set(name, getAcknowledgement);
   },
@@ -84,9 +97,13 @@ export const fakeSocketServer = {
       .map((event) => event.payload as Payload<Name>);
   },
 
-  emitEvent<Name extends keyof ServerEvents>(name: Name, payload: ServerEvents[Name]): void {
+  emitEvent<Name extends keyof ServerEvents>(
+    name: Name,
+    payload: ServerEvents[Name],
+    acknowledge?: () => void,
+  ): void {
     if (!currentSocket?.connected) throw new Error(`No socket is connected to receive ${name}`);
-    currentSocket.emitter.emit(name, payload);
+    currentSocket.emitter.emit(name, payload, acknowledge);
   },
 };
 
@@ -94,4 +111,5 @@ export function resetFakeSocket(): void {
   handlers.clear();
   emittedEvents = [];
   currentSocket = undefined;
+  isReachable = true;
 }

@@ -12,6 +12,7 @@ jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('expo-notifications', () => ({ setNotificationHandler: jest.fn() }));
 jest.mock('socket.io-client', () => ({ io: mockCreateFakeSocket }));
 
 // expo-router/testing-library installs this mock, which lacks useReducedMotion.

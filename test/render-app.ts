@@ -35,6 +35,8 @@ beforeEach(async () => {
   fakeApi.setResponse('GET /members/requests', createPage([]));
   fakeApi.setResponse('GET /reports', createPage([]));
   fakeApi.setResponse('GET /blocks', createPage([]));
+  fakeApi.setResponse('GET /conversations/{id}/messages', createPage([]));
+  fakeApi.setResponse('PUT /me/push-token', undefined);
 });
 
 afterEach(terminateApp);
@@ -66,12 +68,16 @@ export async function renderApp({ me = createMe(), url = '/' }: AppOptions = {})
   await launchApp(url);
 }
 
-/** Terminates the app and launches it at url. AsyncStorage and secure storage are kept. */
-export async function restartApp(url = '/'): Promise<void> {
+/** Terminates the app. AsyncStorage and secure storage are kept. */
+export async function terminateAppKeepingStorage(): Promise<void> {
   const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   await terminateApp();
   // Resetting a persisted store overwrites its entry.
   await AsyncStorage.clear();
   await AsyncStorage.multiSet(entries as [string, string][]);
+}
+
+export async function restartApp(url = '/'): Promise<void> {
+  await terminateAppKeepingStorage();
   await launchApp(url);
 }

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { fillField, openRoute, pressButton, pressElement } from '../../../../test/actions';
+import { fillField, openRoute, pressButton } from '../../../../test/actions';
 import {
   createMe,
   createMeWithoutBuilding,
@@ -94,10 +94,10 @@ describe('access errors', () => {
 
   it('opens Join building after a 403 for a removed resident', async () => {
     await renderApp();
-    fakeApi.setError('GET /directory', 403, 'membership_required');
+    fakeApi.setError('GET /blocks', 403, 'membership_required');
     fakeApi.setResponse('GET /me', createMeWithoutBuilding());
 
-    await pressElement('tab', 'Directory');
+    await openRoute('/account/blocked');
 
     expect(screen.getByText('Join your building')).toBeVisible();
   });
