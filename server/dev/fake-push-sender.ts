@@ -10,9 +10,11 @@ export interface FakePushSender extends PushSender {
   sentPushes: RecordedPush[];
 }
 
-/** Records each send, and forwards every call to sender. */
-export function createFakePushSender(sender: PushSender): FakePushSender {
-  const sentPushes: RecordedPush[] = [];
+/** Appends each send to sentPushes, and forwards every call to sender. */
+export function createFakePushSender(
+  sender: PushSender,
+  sentPushes: RecordedPush[] = [],
+): FakePushSender {
   return {
     sentPushes,
     register: (token) => sender.register(token),

@@ -8,13 +8,14 @@ import { createRealtime } from '../src/realtime/realtime.js';
 import { createServer } from '../src/server.js';
 import { createDevConfig } from './config.js';
 import { seedDemoDataOnce } from './demo/seed.js';
-import { createFakePushSender } from './fake-push-sender.js';
+import { createFakePushSender, type RecordedPush } from './fake-push-sender.js';
 import { startInbox } from './inbox/inbox.js';
 import { parseDevSettings } from './settings.js';
 import { printBanner, printMail } from './terminal.js';
 
 const settings = parseDevSettings(process.env);
-const inbox = await startInbox(settings, printMail);
+const sentPushes: RecordedPush[] = [];
+const inbox = await startInbox(settings, printMail, () => sentPushes.toReversed());
 const config = createDevConfig(settings, inbox.smtpUrl);
 const logger = createLogger('warn');
 
@@ -22,7 +23,10 @@ await seedDemoDataOnce(config, logger);
 
 const db = await openDatabase(config.dataDirectory);
 const realtime = createRealtime();
-const pushSender = createFakePushSender(createSocketPushSender({ db, realtime, clock: systemClock }));
+const pushSender = createFakePushSender(
+  createSocketPushSender({ db, realtime, clock: systemClock }),
+  sentPushes,
+);
 const server = createServer({
   config,
   logger,

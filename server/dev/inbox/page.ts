@@ -1,5 +1,6 @@
 import Mustache from 'mustache';
 import { COLORS } from '../../src/html/colors.js';
+import type { RecordedPush } from '../fake-push-sender.js';
 import type { InboxMail } from './inbox-mail.js';
 
 const TEMPLATE = `<!doctype html>
@@ -12,7 +13,8 @@ const TEMPLATE = `<!doctype html>
 <style>
   body { max-width: 640px; margin: 0 auto; padding: 24px 16px; background: ${COLORS.background}; color: ${COLORS.foreground}; font: 16px/1.45 Inter, system-ui, sans-serif; overflow-wrap: anywhere; }
   h1 { margin: 0; font-size: 30px; letter-spacing: -0.5px; }
-  h2 { margin: 0; font-size: 17px; }
+  h2 { margin: 28px 0 0; font-size: 21px; }
+  h3 { margin: 0; font-size: 17px; }
   a { color: ${COLORS.primary}; font-weight: 700; text-decoration: none; }
   p, time, details { margin: 0; color: ${COLORS.foregroundSecondary}; }
   article { display: grid; gap: 12px; margin-top: 16px; padding: 20px; border-radius: 24px; background: ${COLORS.card}; }
@@ -26,10 +28,11 @@ const TEMPLATE = `<!doctype html>
 <body>
 <header class="row"><h1>Palier inbox</h1><a href="/">Refresh</a></header>
 <main>
+  <h2>Mails</h2>
   {{#mails}}
   <article>
     <div>
-      <div class="row"><h2>{{to}}</h2><time>{{time}}</time></div>
+      <div class="row"><h3>{{to}}</h3><time>{{time}}</time></div>
       <p>{{subject}}</p>
     </div>
     {{#previewLink}}
@@ -39,14 +42,28 @@ const TEMPLATE = `<!doctype html>
   </article>
   {{/mails}}
   {{^mails}}
-  <article><h2>No mail yet</h2><p>Ask for a sign-in link in the app, then refresh this page.</p></article>
+  <article><h3>No mail yet</h3><p>Ask for a sign-in link in the app, then refresh this page.</p></article>
   {{/mails}}
+  <h2>Pushes</h2>
+  {{#pushes}}
+  <article>
+    <div>
+      <div class="row"><h3>{{payload.subject}}</h3><p>{{payload.type}}</p></div>
+      {{payload.preview}}
+    </div>
+    <p>To user {{userId}}</p>
+  </article>
+  {{/pushes}}
+  {{^pushes}}
+  <article><h3>No push yet</h3><p>Send a message or publish a post in the app, then refresh this page.</p></article>
+  {{/pushes}}
 </main>
 </body>
 </html>`;
 
-export function renderInboxPage(mails: InboxMail[]): string {
+export function renderInboxPage(mails: InboxMail[], pushes: RecordedPush[]): string {
   return Mustache.render(TEMPLATE, {
     mails: mails.map((mail) => ({ ...mail, time: mail.receivedAt.toLocaleTimeString() })),
+    pushes,
   });
 }
