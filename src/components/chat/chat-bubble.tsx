@@ -69,6 +69,7 @@ function TextBubble({ row, neighborName }: ChatBubbleProps) {
 }
 
 function PhotoBubble({ row, showsTime }: { row: ChatRow; showsTime: boolean }) {
+  const { t } = useTranslation();
   const { photo, localPhoto } = row;
   return (
     <View
@@ -76,7 +77,21 @@ function PhotoBubble({ row, showsTime }: { row: ChatRow; showsTime: boolean }) {
       style={{ aspectRatio: photo ? getListAspectRatio(photo) : 4 / 3 }}
     >
       {photo && <PhotoTile photos={[photo]} index={0} onLongPress={() => showMessageMenu(row)} />}
-      {localPhoto && <LocalImage photo={localPhoto} />}
+      {localPhoto && (
+        <View
+          accessible
+          role="img"
+          accessibilityLabel={joinLabels(
+            t('people.you'),
+            t('photos.photo'),
+            formatDate(row.createdAt, 'time'),
+            t(`chat.status.${row.status}`),
+          )}
+          className="flex-1"
+        >
+          <LocalImage photo={localPhoto} />
+        </View>
+      )}
       {showsTime && <MessageTime isOnPhoto message={row} />}
     </View>
   );
