@@ -5,6 +5,7 @@ import type {
   Conversation,
   Decision,
   Membership,
+  Message,
   Post,
   ProfileRequest,
   Session,
@@ -120,6 +121,22 @@ export async function sendTestMessages(sender: TestUser, conversationId: string,
   } finally {
     socket.close();
   }
+}
+
+/** Returns the newest page of messages that the server stores, newest first. */
+export async function listStoredMessages({ session }: TestUser, conversationId: string) {
+  const path = `/conversations/${conversationId}/messages`;
+  return (await callApi<{ items: Message[] }>('GET', path, { session })).items;
+}
+
+export function deleteTestMessage({ session }: TestUser, messageId: string) {
+  return callApi('DELETE', `/messages/${messageId}`, { session });
+}
+
+export async function getNewestMessageId(user: TestUser, conversationId: string) {
+  const [message] = await listStoredMessages(user, conversationId);
+  if (!message) throw new Error(`Conversation ${conversationId} has no message`);
+  return message.id;
 }
 
 /** Sends texts from sender to recipient, and returns the path of their chat. */

@@ -7,6 +7,7 @@ import {
   type TestBuilding,
   type TestUser,
 } from './factories';
+import { getButton } from './locators';
 
 interface Fixtures {
   /** A building of this test alone, whose admin is "Test Admin". */
@@ -15,6 +16,8 @@ interface Fixtures {
   resident: TestUser & { membershipId: string };
   /** Patterns of the console errors that the test causes on purpose. Any other error fails it. */
   allowedConsoleErrors: RegExp[];
+  /** Whether pages close each in-app notification banner, which covers the top of the screen. */
+  shouldDismissBanners: boolean;
   /** Opens path in a new browser context, signed in as user unless user is null. */
   openPage: (user: TestUser | null, path?: string) => Promise<Page>;
 }
@@ -25,13 +28,23 @@ function createStorageState({ session }: TestUser) {
   return { cookies: [], origins: [{ origin: APP_URL, localStorage }] };
 }
 
+function addBannerHandler(page: Page) {
+  return page.addLocatorHandler(
+    getButton(page, 'Dismiss notification'),
+    // Unlike click, evaluateAll does not wait for a banner that has closed by its own timeout.
+    (locator) => locator.evaluateAll((buttons: HTMLElement[]) => buttons[0]?.click()),
+    { noWaitAfter: true },
+  );
+}
+
 export const test = baseTest.extend<Fixtures>({
   building: async ({}, provideFixture) => provideFixture(await createTestBuilding()),
   resident: async ({ building }, provideFixture) =>
     provideFixture(await createTestResident(building)),
   allowedConsoleErrors: ({}, provideFixture) => provideFixture([]),
+  shouldDismissBanners: [true, { option: true }],
 
-  openPage: async ({ browser, allowedConsoleErrors }, provideFixture) => {
+  openPage: async ({ browser, allowedConsoleErrors, shouldDismissBanners }, provideFixture) => {
     const contexts: BrowserContext[] = [];
     const errors: string[] = [];
 
@@ -48,6 +61,7 @@ export const test = baseTest.extend<Fixtures>({
           errors.push(`${message.text()} (${message.location().url})`);
         }
       });
+      if (shouldDismissBanners) await addBannerHandler(page);
       await page.goto(path);
       return page;
     });

@@ -1,3 +1,4 @@
+import type { PushPayload } from '@/api/schema';
 import { INBOX_URL } from './addresses';
 
 /** Reads the newest sign-in mail to email. The inbox has it before POST /auth/link responds. */
@@ -10,4 +11,11 @@ export async function readSignInMail(email: string) {
 
   const { pathname, search, searchParams } = new URL(mail.previewLink);
   return { code: mail.code, token: searchParams.get('token'), linkPath: `${pathname}${search}` };
+}
+
+/** Reads the pushes that FakePushSender recorded for userId, newest first. */
+export async function readPushes(userId: string, type: PushPayload['type']) {
+  const response = await fetch(`${INBOX_URL}/api/pushes?userId=${userId}`);
+  const pushes = (await response.json()) as { payload: PushPayload }[];
+  return pushes.map(({ payload }) => payload).filter((payload) => payload.type === type);
 }

@@ -21,3 +21,9 @@ export const getPost = (page: Page, text: string) =>
 /** The label of a bubble is "sender, text, time", then the status for an own message. */
 export const getMessage = (page: Page, text: string) =>
   page.getByRole('button', { name: `, ${text},` });
+
+export const getOfflineBanner = (page: Page) =>
+  page
+    .getByText(/^Offline/)
+    .filter({ visible: true })
+    .last();

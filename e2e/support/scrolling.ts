@@ -4,14 +4,23 @@ import { expect, type Locator, type Page } from '@playwright/test';
 const SCROLL_STEP = { up: -500, down: 500 };
 const POLLING = { intervals: [50], timeout: 20_000 };
 
-/** Scrolls a virtualized list with the mouse wheel until target is in the viewport. */
-export async function scrollUntilVisible(target: Locator, direction: keyof typeof SCROLL_STEP) {
+/**
+ * Scrolls a virtualized list with the mouse wheel until target is in the viewport.
+ * Calls onStep at each scroll position, the first and the last included.
+ */
+export async function scrollUntilVisible(
+  target: Locator,
+  direction: keyof typeof SCROLL_STEP,
+  onStep?: () => Promise<void>,
+) {
   const page = target.page();
   await page.locator('body').hover();
   await expect(async () => {
+    await onStep?.();
     await page.mouse.wheel(0, SCROLL_STEP[direction]);
     await expect(target).toBeInViewport({ timeout: 100 });
   }).toPass(POLLING);
+  await onStep?.();
 }
 
 /** Returns the vertical position of target in the viewport, once two samples are equal. */
