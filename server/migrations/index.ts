@@ -8,6 +8,7 @@ import * as moderation from './006-moderation.js';
 import * as messageReplies from './007-message-replies.js';
 import * as accountPurge from './008-account-purge.js';
 import * as notifications from './009-notifications.js';
+import * as buildingLife from './010-building-life.js';
 
 export interface NamedMigration extends Knex.Migration {
   name: string;
@@ -24,4 +25,5 @@ export const migrations: NamedMigration[] = [
   { name: '007-message-replies', ...messageReplies },
   { name: '008-account-purge', ...accountPurge },
   { name: '009-notifications', ...notifications },
+  { name: '010-building-life', ...buildingLife },
 ];

@@ -8,6 +8,9 @@ export interface Config {
   publicUrl: string;
   /** The prefix of the links that open the app. */
   appLinkBaseUrl: string;
+  /** Where invited neighbors download the app. */
+  iosAppUrl?: string;
+  androidAppUrl?: string;
   corsOrigins: string[];
   /** Express's "trust proxy" setting: a hop count, or a list of addresses or subnet names. */
   trustProxy: number | string;
@@ -33,6 +36,8 @@ const environmentSchema = z.object({
   MAIL_FROM: z.string().min(1),
   OPERATOR_NAME: z.string().min(1),
   OPERATOR_EMAIL: z.email(),
+  IOS_APP_URL: z.httpUrl().optional(),
+  ANDROID_APP_URL: z.httpUrl().optional(),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   DATA_DIRECTORY: z.string().default('data'),
@@ -49,6 +54,8 @@ export function parseConfig(environment: NodeJS.ProcessEnv): Config {
     port: data.PORT,
     publicUrl: data.PUBLIC_URL.replace(/\/+$/, ''),
     appLinkBaseUrl: 'palier://',
+    iosAppUrl: data.IOS_APP_URL,
+    androidAppUrl: data.ANDROID_APP_URL,
     corsOrigins: [],
     trustProxy: data.TRUST_PROXY,
     dataDirectory: path.resolve(data.DATA_DIRECTORY),

@@ -12,6 +12,8 @@ export const RATE_LIMITS = {
   joinPerUser: { points: 20, duration: HOUR_SECONDS },
   joinPerIp: { points: 300, duration: HOUR_SECONDS },
   postPerUser: { points: 60, duration: HOUR_SECONDS },
+  commentPerUser: { points: 240, duration: HOUR_SECONDS },
+  noticeMailPerBuilding: { points: 10, duration: HOUR_SECONDS },
   uploadPerUser: { points: 200, duration: HOUR_SECONDS },
   reportPerUser: { points: 30, duration: HOUR_SECONDS },
   messagePerUser: { points: 300, duration: 60 },

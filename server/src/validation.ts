@@ -6,6 +6,11 @@ export const idParamsSchema = z.object({ id: idSchema });
 export const userIdSchema = z.object({ userId: idSchema });
 export const timestampSchema = z.iso.datetime();
 
+/** Accepts any UTC offset, and converts the time to UTC. */
+export const timestampInputSchema = z.iso
+  .datetime({ offset: true, abort: true })
+  .overwrite((time) => new Date(time).toISOString());
+
 function normalizeText(text: string): string {
   return text.toWellFormed().replaceAll('\0', '').normalize().trim();
 }

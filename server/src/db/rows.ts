@@ -1,5 +1,7 @@
 /** Row types. Timestamps are ISO 8601 strings in UTC; boolean columns hold 0 or 1. */
 
+import type { FeedTables, FeedViews } from './feed-rows.js';
+
 export type Role = 'resident' | 'admin';
 export type MembershipStatus = 'pending' | 'approved' | 'rejected' | 'removed' | 'left';
 
@@ -87,17 +89,6 @@ export interface JoinRequestRow extends Pick<
   previous_status: 'rejected' | 'removed' | null;
 }
 
-export interface PostRow {
-  sequence: number;
-  id: string;
-  building_id: string;
-  author_id: string;
-  text: string;
-  created_at: string;
-  edited_at: string | null;
-  deleted_at: string | null;
-}
-
 export interface ConversationRow {
   id: string;
   building_id: string;
@@ -152,7 +143,7 @@ export interface ReportRow {
   building_id: string;
   reporter_id: string;
   reported_user_id: string;
-  target_type: 'post';
+  target_type: 'post' | 'comment' | 'message' | 'user';
   target_id: string;
   reason: string;
   snapshot_text: string | null;
@@ -160,14 +151,14 @@ export interface ReportRow {
   resolved_at: string | null;
 }
 
-export interface Tables {
+export interface Tables extends FeedTables {
   users: UserRow;
   sign_in_links: SignInLinkRow;
   sign_in_failures: { email: string; created_at: string };
   sessions: SessionRow;
   buildings: BuildingRow;
   memberships: MembershipRow;
-  posts: PostRow;
+  info_entries: { sequence: number; id: string; building_id: string; title: string; text: string };
   conversations: ConversationRow;
   messages: MessageRow;
   media: MediaRow;
@@ -188,10 +179,11 @@ export interface Tables {
 }
 
 /** Views whose columns differ from the table of the same name, or that have no table. */
-interface DerivedViews {
+interface DerivedViews extends FeedViews {
   sessions: Omit<SessionRow, 'token_hash'>;
   buildings: VisibleBuildingRow;
   residents: ResidentRow;
+  attendees: ResidentRow & { post_id: string };
   former_residents: { user_id: string; is_deleted: number };
   join_requests: JoinRequestRow;
   unread_messages: Pick<MessageRow, 'created_at'>;

@@ -8,6 +8,8 @@ type Columns<Name extends keyof Tables> = Partial<Tables[Name]>;
 export interface Transaction {
   /** Reads through a policy view, which holds only what the current user may see. */
   from<Name extends keyof Views>(view: Name): Query<Views[Name]>;
+  /** Reads from an SQL subquery over the policy views. */
+  fromSubquery<Row extends object>(sql: string, bindings: Knex.Value[]): Query<Row>;
   insert<Name extends keyof Tables>(table: Name, row: Columns<Name>): Promise<void>;
   /** Inserts key and values as one row, or updates the values of the row that has this key. */
   upsert<Name extends keyof Tables>(
@@ -37,6 +39,8 @@ export function createTransaction(knex: Knex, identity: Identity): Transaction {
 
   const trx: Transaction = {
     from: <Name extends keyof Views>(view: Name) => knex<Views[Name], Views[Name][]>(view),
+    fromSubquery: <Row extends object>(sql: string, bindings: Knex.Value[]) =>
+      knex<Row, Row[]>(knex.raw(`(${sql})`, bindings)),
     async insert(table, row) {
       await queryTable(table).insert(row);
     },

@@ -9,6 +9,7 @@ export interface DocumentContent {
   paragraphs: string[];
   action?: { label: string; url: string };
   code?: { label: string; value: string };
+  links?: { label: string; url: string }[];
   footer?: string;
 }
 
@@ -43,12 +44,18 @@ const TEMPLATE = `<!doctype html>
     {{#action}}<a href="{{url}}" style="display:block;margin:20px 0;padding:16px;border-radius:999px;background:${COLORS.accent};color:${COLORS.onAccent};font-weight:700;text-align:center;text-decoration:none">{{label}}</a>{{/action}}
     {{#code}}<p>{{label}}</p>
     <p style="padding:16px;border-radius:16px;background:${COLORS.primaryContainer};color:${COLORS.foreground};font-size:30px;font-weight:800;letter-spacing:4px;text-align:center;user-select:all">{{value}}</p>{{/code}}
+    {{#links}}<a href="{{url}}" style="display:block;margin:8px 0;padding:16px;border-radius:999px;background:${COLORS.background};color:${COLORS.foreground};font-weight:700;text-align:center;text-decoration:none">{{label}}</a>{{/links}}
     {{#footer}}<p style="margin-bottom:0;font-size:13px">{{.}}</p>{{/footer}}
   </div>
 </main>
 </body>
 </html>`;
 
+/** Renders a Mustache template with HTML escaping. It can draw the building from `floors`. */
+export function renderTemplate(template: string, view: object): string {
+  return Mustache.render(template, { ...view, floors: FLOORS }, {}, { escape });
+}
+
 export function renderDocument(content: DocumentContent): string {
-  return Mustache.render(TEMPLATE, { ...content, floors: FLOORS }, {}, { escape });
+  return renderTemplate(TEMPLATE, content);
 }

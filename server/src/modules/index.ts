@@ -6,13 +6,18 @@ import { blockRoutes } from './blocks/routes.js';
 import { buildingRoutes } from './buildings/routes.js';
 import { chatEvents } from './chat/events.js';
 import { chatRoutes } from './chat/routes.js';
+import { commentRoutes } from './comments/routes.js';
 import { directoryRoutes } from './directory/routes.js';
+import { eventRoutes } from './events/routes.js';
 import { healthRoutes } from './health/routes.js';
+import { infoRoutes } from './info/routes.js';
+import { invitationRoutes } from './invitations/routes.js';
 import { meRoutes } from './me/routes.js';
 import { mediaRoutes } from './media/routes.js';
 import { membershipRoutes } from './memberships/routes.js';
 import { notificationRoutes } from './notifications/routes.js';
 import { pageRoutes } from './pages/routes.js';
+import { pollRoutes } from './polls/routes.js';
 import { postRoutes } from './posts/routes.js';
 import { reportRoutes } from './reports/routes.js';
 
@@ -24,7 +29,12 @@ export const routes: Record<string, Route> = {
   ...buildingRoutes,
   ...membershipRoutes,
   ...directoryRoutes,
+  ...invitationRoutes,
+  ...infoRoutes,
   ...postRoutes,
+  ...commentRoutes,
+  ...eventRoutes,
+  ...pollRoutes,
   ...chatRoutes,
   ...mediaRoutes,
   ...blockRoutes,

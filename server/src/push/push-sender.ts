@@ -2,8 +2,22 @@ import { z } from 'zod';
 
 export const pushPayloadSchema = z
   .object({
-    type: z.enum(['message', 'post', 'joinRequest', 'approved', 'rejected', 'report', 'promoted']),
-    subject: z.string().meta({ description: 'The name of the person or building concerned.' }),
+    type: z.enum([
+      'message',
+      'post',
+      'comment',
+      'eventReminder',
+      'eventMoved',
+      'eventCancelled',
+      'joinRequest',
+      'approved',
+      'rejected',
+      'report',
+      'promoted',
+    ]),
+    subject: z
+      .string()
+      .meta({ description: 'The name of the person, event or building concerned.' }),
     preview: z.string().optional(),
     targetId: z.uuid().optional().meta({ description: 'The conversation or post to open.' }),
   })

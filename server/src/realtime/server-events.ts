@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { messageSchema, readReceiptSchema } from '../modules/chat/schemas.js';
+import { commentSchema } from '../modules/comments/schemas.js';
 import { postSchema } from '../modules/posts/schemas.js';
 import { pushPayloadSchema } from '../push/push-sender.js';
 
@@ -13,8 +14,11 @@ export const serverEventsSchema = z
     'message:read': readReceiptSchema,
     'message:deleted': messageSchema,
     'post:new': postSchema,
-    'post:updated': postIdSchema,
+    'post:updated': postIdSchema.extend({ isPinned: z.boolean() }),
     'post:deleted': postIdSchema,
+    'comment:new': commentSchema,
+    'comment:deleted': postIdSchema.extend({ commentId: z.uuid() }),
+    'info:changed': emptyPayloadSchema,
     'reports:changed': emptyPayloadSchema,
     push: pushPayloadSchema,
     'me:changed': emptyPayloadSchema,

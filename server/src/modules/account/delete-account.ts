@@ -34,6 +34,10 @@ async function erasePersonalData(
   await system.delete('sessions', { user_id: userId });
   await system.delete('notification_prefs', { user_id: userId });
   await system.delete('unread_reminders', { user_id: userId });
+  await system.delete('reactions', { user_id: userId });
+  await system.delete('rsvps', { user_id: userId });
+  // Deleting a vote would change one total, and so reveal it.
+  await system.update('votes', { user_id: userId }, { user_id: null });
   await system.delete('blocks', { blocker_id: userId });
   await system.delete('blocks', { blocked_id: userId });
   await system.update('reports', { reported_user_id: userId }, { snapshot_text: null });

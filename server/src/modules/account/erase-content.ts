@@ -12,7 +12,7 @@ export async function erasePhotos(
 ): Promise<void> {
   const photoPostIds = await system
     .table('posts')
-    .where({ author_id: userId, text: '', deleted_at: null })
+    .where({ author_id: userId, kind: 'post', text: '', deleted_at: null })
     .pluck('id');
   for (const postId of photoPostIds) await erasePost(system, clock, postId);
 

@@ -35,6 +35,14 @@ export async function deleteOwnMessage(
   await announceDeletion(context, deletion);
 }
 
+/** Runs as the system, because the admin who resolves the report cannot read the conversation. */
+export async function deleteReportedMessage(context: Context, messageId: string): Promise<void> {
+  const deletion = await context.db.runAsSystem((system) =>
+    eraseMessage(system, context.clock, messageId),
+  );
+  await announceDeletion(context, deletion);
+}
+
 async function eraseMessage(trx: Transaction, clock: Clock, id: string): Promise<Deletion> {
   await trx.update('messages', { id, deleted_at: null }, getErasedMessageColumns(clock));
   await markPhotosDeleted(trx, clock, { message_id: id });

@@ -64,7 +64,7 @@ export function startPush(context: Context, userId: string, payload: PushPayload
     if (await trySendPush(context, userId, payload)) return;
     const { type, subject } = payload;
     if (type === 'message') await scheduleUnreadReminder(context, userId);
-    if (type === 'joinRequest' || type === 'approved' || type === 'rejected') {
+    else if (type !== 'post' && type !== 'comment' && type !== 'report' && type !== 'promoted') {
       await sendNotificationMail(context, userId, (t) => ({
         title: t(`notifications.${type}.title`, { subject }),
         paragraphs: [t(`notifications.${type}.body`, { subject })],

@@ -3,27 +3,61 @@ import type { Context } from '../../context.js';
 import type { Transaction } from '../../db/transaction.js';
 import type { ResidentActor } from '../auth/access.js';
 import { listResidentIds } from '../directory/residents.js';
+import { isEventOpen } from '../events/records.js';
 import { markPhotosDeleted } from '../media/attachments.js';
 import { purgeDeletedPhotos } from '../media/service.js';
+import { notifyUsers } from '../notifications/notify.js';
 import { requirePostRow } from './assemble.js';
 import { assertAuthorOrAdmin } from './rules.js';
+
+const CHILD_TABLES = [
+  'comments',
+  'reactions',
+  'rsvps',
+  'events',
+  'votes',
+  'poll_options',
+  'polls',
+] as const;
 
 export async function deletePost(
   context: Context,
   actor: ResidentActor,
   postId: string,
 ): Promise<void> {
-  const residentIds = await context.db.runAsUser(actor.userId, async (trx) => {
+  const { db, clock, realtime } = context;
+  const { residentIds, event, attendeeIds } = await db.runAsUser(actor.userId, async (trx) => {
     assertAuthorOrAdmin(await requirePostRow(trx, postId), actor);
-    await erasePost(trx, context.clock, postId);
-    return listResidentIds(trx);
+    const audience = {
+      residentIds: await listResidentIds(trx),
+      event: await trx.from('events').where({ post_id: postId }).first(),
+      attendeeIds: await trx.from('attendees').where({ post_id: postId }).pluck('user_id'),
+    };
+    await erasePost(trx, clock, postId);
+    return audience;
   });
-  context.realtime.emit(residentIds, 'post:deleted', { postId });
+
+  realtime.emit(residentIds, 'post:deleted', { postId });
+  if (event && isEventOpen(event, clock)) {
+    notifyUsers(context, {
+      senderId: actor.userId,
+      recipientIds: attendeeIds,
+      toggle: 'posts',
+      payload: { type: 'eventCancelled', subject: event.title, targetId: postId },
+    });
+  }
   await purgeDeletedPhotos(context);
 }
 
 /** Keeps an empty row, so that a late retry of the same id cannot publish the post again. */
 export async function erasePost(trx: Transaction, clock: Clock, postId: string): Promise<void> {
-  await trx.update('posts', { id: postId }, { text: '', deleted_at: getTimestamp(clock) });
+  await trx.update(
+    'posts',
+    { id: postId },
+    { text: '', search_text: '', deleted_at: getTimestamp(clock) },
+  );
   await markPhotosDeleted(trx, clock, { post_id: postId });
+  await trx.runAsSystem(async (system) => {
+    for (const table of CHILD_TABLES) await system.delete(table, { post_id: postId });
+  });
 }

@@ -2,10 +2,12 @@ import { getTimestamp } from '../../clock.js';
 import type { Context } from '../../context.js';
 import type { ResidentActor } from '../auth/access.js';
 import { getDisplayName, listResidentIds } from '../directory/residents.js';
+import { insertEvent } from '../events/records.js';
 import { attachPhotos } from '../media/attachments.js';
 import { createPreview, notifyUsers } from '../notifications/notify.js';
+import { insertPoll } from '../polls/records.js';
 import { readPost } from './assemble.js';
-import { assertHasContent } from './rules.js';
+import { finalizeContent } from './content.js';
 import type { Post, PostRequest } from './schemas.js';
 
 /** Publishes a post. A retry with the same request.id returns the stored post. */
@@ -25,6 +27,7 @@ export async function publishPost(
       id: request.id,
       building_id: buildingId,
       author_id: userId,
+      kind: request.kind,
       text: request.text,
       created_at: getTimestamp(clock),
     });
@@ -32,9 +35,12 @@ export async function publishPost(
       building_id: buildingId,
       post_id: request.id,
     });
-    const newPost = await readPost(trx, request.id);
-    assertHasContent(newPost);
-    return { post: newPost, recipientIds: await listResidentIds(trx) };
+    if (request.event) await insertEvent(trx, clock, request.id, request.event);
+    if (request.poll) await insertPoll(trx, clock, request.id, request.poll);
+    return {
+      post: await finalizeContent(trx, request.id),
+      recipientIds: await listResidentIds(trx),
+    };
   });
   realtime.emit(recipientIds, 'post:new', post);
   notifyUsers(context, {
@@ -44,7 +50,7 @@ export async function publishPost(
     payload: {
       type: 'post',
       subject: getDisplayName(post.author),
-      preview: createPreview(post.text),
+      preview: createPreview(post.event?.title ?? post.text),
       targetId: post.id,
     },
   });

@@ -1,10 +1,9 @@
-import type { PostRow } from '../../db/rows.js';
 import { ApiError } from '../../errors.js';
-import { createFieldError } from '../../validation.js';
 import type { ResidentActor } from '../auth/access.js';
-import type { Post } from './schemas.js';
 
-type AuthoredRow = Pick<PostRow, 'author_id'>;
+interface AuthoredRow {
+  author_id: string;
+}
 
 export function assertAuthor(row: AuthoredRow, actor: ResidentActor): void {
   if (row.author_id !== actor.userId) throw new ApiError('forbidden', 'The user is not the author');
@@ -12,10 +11,4 @@ export function assertAuthor(row: AuthoredRow, actor: ResidentActor): void {
 
 export function assertAuthorOrAdmin(row: AuthoredRow, actor: ResidentActor): void {
   if (actor.role !== 'admin') assertAuthor(row, actor);
-}
-
-export function assertHasContent(post: Post): void {
-  if (!post.text && post.photos.length === 0) {
-    throw createFieldError('text', 'is empty, and the post has no photo');
-  }
 }

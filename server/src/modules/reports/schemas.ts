@@ -3,7 +3,9 @@ import { createPageSchema } from '../../pagination.js';
 import { createTextSchema, idSchema, timestampSchema } from '../../validation.js';
 import { personSchema } from '../directory/schemas.js';
 
-const targetTypeSchema = z.enum(['post']).meta({ id: 'ReportTargetType' });
+const targetTypeSchema = z
+  .enum(['post', 'comment', 'message', 'user'])
+  .meta({ id: 'ReportTargetType' });
 
 export const reportRequestSchema = z
   .object({
