@@ -14,12 +14,13 @@ import { INVITE_CODE_LENGTH } from '@/config/limits';
 import { joinBuilding } from '@/hooks/building';
 import { useMeQuery } from '@/hooks/me';
 import { useFormSubmit } from '@/hooks/use-form-submit';
+import { useOnboardingStore } from '@/state/onboarding-store';
 import { compactCode } from '@/utils/text';
 
 export default function JoinBuildingScreen() {
   const { t } = useTranslation();
   const endedMembership = useMeQuery().data?.endedMembership;
-  const form = useForm({ defaultValues: { inviteCode: '' } });
+  const form = useForm({ values: { inviteCode: useOnboardingStore((state) => state.inviteCode) } });
   const submission = useFormSubmit(form, ({ inviteCode }) => joinBuilding(inviteCode));
   return (
     <Screen>

@@ -19,11 +19,7 @@ export default function VerifyScreen() {
   const { token } = useLocalSearchParams<{ token?: string }>();
   const email = useOnboardingStore((state) => state.email);
   const goBack = useGoBack();
-  const { mutate: verifyToken, error } = useMutation({
-    mutationFn: verifySignIn,
-    networkMode: 'always',
-    gcTime: 0,
-  });
+  const { mutate: verifyToken, error } = useMutation({ mutationFn: verifySignIn });
 
   useEffect(() => verifyToken({ token }), [verifyToken, token]);
 

@@ -1,44 +1,50 @@
 import { useIsMutating, useMutation } from '@tanstack/react-query';
+import { noop } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
-import { ComposerAuthor } from '@/components/composer/composer-author';
-import { ComposerPhotoBar, ComposerPhotos } from '@/components/composer/composer-photos';
+import { ComposerFields, KindChips } from '@/components/composer/composer-fields';
+import { ComposerPhotoBar } from '@/components/composer/composer-photos';
 import { StackHeader } from '@/components/navigation/stack-header';
 import { ErrorBanner, OfflineBanner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
-import { CharacterCounter } from '@/components/ui/character-counter';
-import { Input } from '@/components/ui/input';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { KeyboardAwareContent, Screen } from '@/components/ui/screen';
 import { showMenu } from '@/components/ui/sheets';
-import { MAX_LENGTH } from '@/config/limits';
 import { discardPostDraft, publishPostDraft, type UploadProgress } from '@/hooks/post-draft';
 import { useGoBack } from '@/hooks/use-app-stage';
+import { useNow } from '@/hooks/use-now';
 import { getErrorText } from '@/i18n/error-text';
 import { usePostDraftStore } from '@/state/draft-stores';
 import { playSuccessHaptic } from '@/utils/haptics';
-import { countCharacters } from '@/utils/text';
-import { noop } from 'es-toolkit';
+import { isDraftEmpty, toPostContent, type PostContent } from '@/utils/post-draft-rules';
 
 const PUBLISH_KEY = ['publish-post'];
 
 export default function PostComposerScreen() {
   const { t } = useTranslation();
   const goBack = useGoBack();
-  const { text, photos } = usePostDraftStore();
+  const draft = usePostDraftStore();
+  const content = toPostContent(draft, useNow());
   const [progress, setProgress] = useState<UploadProgress>();
   // Also counts a publication that started before the composer was closed and opened again.
   const isPending = useIsMutating({ mutationKey: PUBLISH_KEY }) > 0;
   const { mutateAsync, error } = useMutation({
     mutationKey: PUBLISH_KEY,
-    networkMode: 'always',
-    gcTime: 0,
-    mutationFn: () => publishPostDraft(setProgress).then(playSuccessHaptic).then(goBack),
+    mutationFn: (postContent: PostContent) => publishPostDraft(postContent, setProgress),
+    onSuccess: playSuccessHaptic,
   });
-  const publishPost = () => mutateAsync().catch(noop);
-  const length = countCharacters(text);
-  const hasContent = length > 0 || photos.length > 0;
+
+  async function publishPost(): Promise<void> {
+    Keyboard.dismiss();
+    // The banner shows a failure.
+    if (content) await mutateAsync(content).then(goBack, noop);
+  }
+
+  function discardDraft(): void {
+    discardPostDraft();
+    goBack();
+  }
 
   const askToKeepDraft = () =>
     showMenu(t('composer.closeTitle'), [
@@ -47,18 +53,14 @@ export default function PostComposerScreen() {
         icon: 'trash',
         title: t('composer.discardDraft'),
         isDestructive: true,
-        onPress() {
-          discardPostDraft();
-          goBack();
-        },
+        onPress: discardDraft,
       },
     ]);
 
   const footer = (
     <>
-      <View className="bg-background px-4 py-2">
-        <CharacterCounter text={text} maxLength={MAX_LENGTH.postText} />
-        {isPending && progress && (
+      {isPending && progress && (
+        <View className="bg-background px-4 py-3">
           <ProgressBar
             label={t('composer.uploading', {
               position: progress.photoIndex + 1,
@@ -66,8 +68,8 @@ export default function PostComposerScreen() {
             })}
             fraction={progress.fraction}
           />
-        )}
-      </View>
+        </View>
+      )}
       <ComposerPhotoBar isDisabled={isPending} />
     </>
   );
@@ -76,42 +78,35 @@ export default function PostComposerScreen() {
     <Screen>
       <StackHeader
         title={t('composer.title')}
-        onClose={hasContent && !isPending ? askToKeepDraft : goBack}
+        onClose={isDraftEmpty(draft) || isPending ? goBack : askToKeepDraft}
       >
         <Button
           isCompact
           className="px-5"
           label={t('composer.publish')}
-          isDisabled={!hasContent || length > MAX_LENGTH.postText}
+          isDisabled={!content}
           isLoading={isPending}
-          onPress={() => {
-            Keyboard.dismiss();
-            return publishPost();
-          }}
+          onPress={publishPost}
         />
       </StackHeader>
       <OfflineBanner message={t('offline.posting')} />
       {error && (
         <ErrorBanner message={getErrorText(error)} className="mx-4 mb-3">
-          <Button isCompact variant="secondary" label={t('common.retry')} onPress={publishPost} />
+          <Button
+            isCompact
+            variant="secondary"
+            label={t('common.retry')}
+            isDisabled={!content}
+            onPress={publishPost}
+          />
         </ErrorBanner>
       )}
-      <KeyboardAwareContent footer={footer}>
-        <View className="gap-4" style={{ pointerEvents: isPending ? 'none' : 'auto' }}>
-          <ComposerAuthor />
-          <Input
-            multiline
-            autoFocus
-            variant="lead"
-            label={t('composer.text')}
-            placeholder={t('composer.placeholder')}
-            value={text}
-            onChangeText={(value) => usePostDraftStore.setState({ text: value })}
-            className="min-h-20"
-          />
-          <ComposerPhotos />
-        </View>
-      </KeyboardAwareContent>
+      <View className="flex-1" style={{ pointerEvents: isPending ? 'none' : 'auto' }}>
+        <KindChips />
+        <KeyboardAwareContent footer={footer}>
+          <ComposerFields />
+        </KeyboardAwareContent>
+      </View>
     </Screen>
   );
 }

@@ -1,6 +1,8 @@
 import type { PlatformAdapters } from '@/platform/adapters';
+import { BrowserDateTimePicker } from './browser-date-time-picker';
 import { browserNotifications } from './browser-notifications';
 import { browserPhotos, loadBrowserPhotos } from './browser-photos';
+import { browserSharing } from './browser-sharing';
 
 const photosLoaded = loadBrowserPhotos();
 
@@ -13,7 +15,6 @@ export const browserAdapters: PlatformAdapters = {
   },
   photos: browserPhotos,
   notifications: browserNotifications,
-  sharing: {
-    shareText: async (text) => void prompt('Share', text),
-  },
+  sharing: browserSharing,
+  DateTimePicker: BrowserDateTimePicker,
 };

@@ -20,3 +20,7 @@ export function hasErrorCode(error: unknown, ...codes: ClientErrorCode[]): error
 export function isTransientError(error: unknown): boolean {
   return hasErrorCode(error, 'network_error', 'internal_error', 'rate_limited');
 }
+
+export function getErrorCode(error: unknown): ClientErrorCode {
+  return error instanceof ApiError ? error.code : 'internal_error';
+}

@@ -58,3 +58,10 @@ export function updateItem<Item extends { id: string }>(
 export function keepFirstPage<Item>(data: Pages<Item>): Pages<Item> {
   return { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) };
 }
+
+export function removeItem<Item extends { id: string }>(
+  data: Pages<Item>,
+  id: string,
+): Pages<Item> {
+  return mapPages(data, (items) => items.filter((item) => item.id !== id));
+}

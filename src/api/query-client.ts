@@ -7,6 +7,7 @@ export const BUILDING_KEY = 'building';
 
 export const queryClient = new QueryClient({
   defaultOptions: {
+    mutations: { networkMode: 'always', gcTime: 0 },
     queries: {
       // Socket events keep the data current, and each reconnect invalidates all of it.
       staleTime: 5 * 60_000,

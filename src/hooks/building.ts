@@ -1,4 +1,5 @@
 import type { BuildingRequest } from '@/api/schema';
+import { getAdapters } from '@/config/runtime';
 import { buildingService } from '@/services/building-service';
 import { useOnboardingStore } from '@/state/onboarding-store';
 import { refetchMe } from './me';
@@ -13,6 +14,7 @@ export async function createBuilding(request: BuildingRequest): Promise<void> {
 export async function joinBuilding(inviteCode: string): Promise<void> {
   useOnboardingStore.setState({ isNewBuilding: false });
   await buildingService.createJoinRequest(inviteCode);
+  useOnboardingStore.setState({ inviteCode: '' });
   await refetchMe();
 }
 
@@ -30,4 +32,12 @@ export async function editBuilding(request: BuildingRequest): Promise<void> {
 export async function regenerateInviteCode(): Promise<void> {
   await buildingService.regenerateInviteCode();
   await refetchMe();
+}
+
+export async function printPoster(): Promise<void> {
+  await getAdapters().sharing.printPage(await buildingService.getPosterHtml());
+}
+
+export async function sharePoster(): Promise<void> {
+  await getAdapters().sharing.sharePageAsPdf(await buildingService.getPosterHtml());
 }

@@ -7,7 +7,9 @@ import { postService } from '@/services/post-service';
 import { usePostDraftStore } from '@/state/draft-stores';
 import { deleteUnusedPhotos } from '@/storage/local-photos';
 import { resetStore } from '@/storage/persisted-store';
-import { cacheNewPost, deletePost } from './posts';
+import type { PostContent } from '@/utils/post-draft-rules';
+import { deletePost } from './post-mutations';
+import { cacheNewPost } from './posts';
 
 export interface UploadProgress {
   photoIndex: number;
@@ -62,21 +64,23 @@ async function prepareRequest(content: Omit<PostRequest, 'id'>): Promise<PostReq
   return request;
 }
 
-async function sendDraft(onProgress: ProgressListener): Promise<Post> {
+async function sendDraft(content: PostContent, onProgress: ProgressListener): Promise<Post> {
   const photoPaths = await uploadMissingPhotos(onProgress);
-  const { text } = usePostDraftStore.getState();
-  return postService.publishPost(await prepareRequest({ text, photoPaths }));
+  return postService.publishPost(await prepareRequest({ ...content, photoPaths }));
 }
 
-export async function publishPostDraft(onProgress: ProgressListener): Promise<void> {
-  const post = await sendDraft(onProgress).catch((error: unknown) => {
+export async function publishPostDraft(
+  content: PostContent,
+  onProgress: ProgressListener,
+): Promise<void> {
+  const post = await sendDraft(content, onProgress).catch((error: unknown) => {
     // The uploads have expired, or the post of the last request has been deleted.
     if (!hasErrorCode(error, 'media_not_found', 'id_conflict')) throw error;
     usePostDraftStore.setState(({ photos }) => ({
       lastRequest: null,
       photos: photos.map(({ fileName }) => ({ fileName })),
     }));
-    return sendDraft(onProgress);
+    return sendDraft(content, onProgress);
   });
   cacheNewPost(post);
   discardPostDraft();

@@ -1,47 +1,89 @@
-import { infiniteQueryOptions, useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { noop } from 'es-toolkit';
 import {
+  infiniteQueryOptions,
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+} from '@tanstack/react-query';
+import { uniqBy } from 'es-toolkit';
+import {
+  fetchAllPages,
   flattenPages,
   keepFirstPage,
   mapPages,
   pagingOptions,
   prependItem,
+  removeItem,
   updateItem,
   type Pages,
 } from '@/api/pagination';
 import { BUILDING_KEY, queryClient, updateCachedData } from '@/api/query-client';
-import type { Post, PostUpdate } from '@/api/schema';
+import type { FeedFilter, Post } from '@/api/schema';
 import { postService } from '@/services/post-service';
 
 const FEED_KEY = [BUILDING_KEY, 'feed'];
+const getFeedKey = (filter: FeedFilter | 'search') => [...FEED_KEY, filter];
 const getPostKey = (postId: string) => [BUILDING_KEY, 'post', postId];
+const getAttendeesKey = (postId: string) => [BUILDING_KEY, 'attendees', postId];
 
-function getFeedOptions() {
+const FILTER_BY_KIND = {
+  event: 'events',
+  helpRequest: 'help',
+  helpOffer: 'help',
+  poll: 'polls',
+} as const;
+
+/** An event that ends between two page loads can be in both pages. */
+const selectPosts = (pages: Pages<Post>) => uniqBy(flattenPages(pages), (post) => post.id);
+
+function getFeedOptions(filter: FeedFilter, searchText?: string) {
   return infiniteQueryOptions({
-    queryKey: FEED_KEY,
-    queryFn: ({ pageParam }) => postService.listFeed(pageParam),
+    queryKey: searchText === undefined ? getFeedKey(filter) : [...getFeedKey('search'), searchText],
+    queryFn: ({ pageParam }) => postService.listFeed(filter, searchText, pageParam),
     ...pagingOptions,
-    select: flattenPages<Post>,
+    select: selectPosts,
   });
 }
 
-export const useFeedQuery = () => useInfiniteQuery(getFeedOptions());
-export const prefetchFeed = () => queryClient.prefetchInfiniteQuery(getFeedOptions());
+export const useFeedQuery = (filter: FeedFilter) => useInfiniteQuery(getFeedOptions(filter));
+export const prefetchFeed = (filter: FeedFilter) =>
+  queryClient.prefetchInfiniteQuery(getFeedOptions(filter));
 
-function findFeedPost(postId: string): Post | undefined {
-  const feeds = queryClient.getQueriesData<Pages<Post>>({ queryKey: FEED_KEY });
-  return feeds
-    .flatMap(([, data]) => (data ? flattenPages(data) : []))
-    .find((post) => post.id === postId);
+export function usePostSearchQuery(searchText: string) {
+  return useInfiniteQuery({
+    ...getFeedOptions('all', searchText),
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+    meta: { isTransient: true },
+  });
 }
 
 export function usePostQuery(postId: string) {
   return useQuery({
     queryKey: getPostKey(postId),
     queryFn: () => postService.getPost(postId),
-    initialData: () => findFeedPost(postId),
+    initialData: () => findCachedPost(postId),
     initialDataUpdatedAt: 0,
   });
+}
+
+export function useAttendeesQuery(postId: string) {
+  return useQuery({
+    queryKey: getAttendeesKey(postId),
+    queryFn: () => fetchAllPages((cursor) => postService.listAttendees(postId, cursor)),
+  });
+}
+
+export function findCachedPost(postId: string): Post | undefined {
+  const feeds = queryClient.getQueriesData<Pages<Post>>({ queryKey: FEED_KEY });
+  const feedPosts = feeds.flatMap(([, data]) => (data ? flattenPages(data) : []));
+  return (
+    queryClient.getQueryData<Post>(getPostKey(postId)) ??
+    feedPosts.find((post) => post.id === postId)
+  );
+}
+
+export function refetchFeed(filter: FeedFilter): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: getFeedKey(filter) });
 }
 
 /** Loads only the newest page again. */
@@ -54,40 +96,32 @@ export function refreshFeed(): Promise<void> {
 }
 
 export function cacheNewPost(post: Post): void {
-  updateCachedData<Pages<Post>>(FEED_KEY, (pages) => prependItem(pages, post));
+  updateCachedData<Pages<Post>>(getFeedKey('all'), (pages) => prependItem(pages, post));
+  if (post.kind !== 'post') void refetchFeed(FILTER_BY_KIND[post.kind]);
 }
 
-function updateCachedPost(postId: string, update: (post: Post) => Post): void {
-  updateCachedData(getPostKey(postId), update);
+/** Replaces the post in every query that holds it. */
+export function cachePost(post: Post): void {
+  const previous = findCachedPost(post.id);
+  updateCachedData(getPostKey(post.id), () => post);
   updateCachedData<Pages<Post>>(FEED_KEY, (pages) =>
-    mapPages(pages, (posts) => updateItem(posts, postId, update)),
+    mapPages(pages, (posts) => updateItem(posts, post.id, () => post)),
   );
+  if (previous?.pinnedAt !== post.pinnedAt) void refetchFeed('pinned');
+  if (previous?.event?.startsAt !== post.event?.startsAt) void refetchFeed('events');
 }
 
-function cachePost(post: Post): void {
-  updateCachedPost(post.id, () => post);
+export function refetchAttendees(postId: string): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: getAttendeesKey(postId) });
 }
 
 export function evictPost(postId: string): void {
-  updateCachedData<Pages<Post>>(FEED_KEY, (pages) =>
-    mapPages(pages, (posts) => posts.filter((post) => post.id !== postId)),
-  );
-  queryClient.removeQueries({ queryKey: getPostKey(postId), type: 'inactive' });
+  updateCachedData<Pages<Post>>(FEED_KEY, (pages) => removeItem(pages, postId));
+  // Covers the post itself, its comments and its attendees.
+  queryClient.removeQueries({
+    predicate: ({ queryKey }) => queryKey.includes(postId),
+    type: 'inactive',
+  });
   // An open detail screen refetches the post, and so learns that it is gone.
   void queryClient.invalidateQueries({ queryKey: getPostKey(postId) });
-}
-
-/** Refetches one post if it is cached. If that fails, the next reconnect refetches the feed. */
-export async function refetchPost(postId: string): Promise<void> {
-  if (!findFeedPost(postId) && !queryClient.getQueryState(getPostKey(postId))) return;
-  await postService.getPost(postId).then(cachePost, noop);
-}
-
-export async function editPost(postId: string, update: PostUpdate): Promise<void> {
-  cachePost(await postService.editPost(postId, update));
-}
-
-export async function deletePost(postId: string): Promise<void> {
-  await postService.deletePost(postId);
-  evictPost(postId);
 }

@@ -2,6 +2,7 @@ import { noop } from 'es-toolkit';
 import { useEffect } from 'react';
 import { useConnectionStore } from '@/state/connection-store';
 import { fetchRecentConversations } from './conversations';
+import { prefetchInfo } from './info';
 import { prefetchResidents } from './members';
 import { prefetchMessages } from './messages';
 import { prefetchFeed } from './posts';
@@ -14,7 +15,9 @@ export function useOfflinePrefetch(isEnabled: boolean): void {
 
   useEffect(() => {
     if (!isEnabled || synchronizationCount === 0) return;
-    void prefetchFeed();
+    void prefetchFeed('all');
+    void prefetchFeed('events');
+    void prefetchInfo();
     void prefetchResidents();
     fetchRecentConversations(RECENT_CHAT_COUNT).then((conversations) => {
       for (const { id } of conversations) void prefetchMessages(id);

@@ -1,3 +1,5 @@
+import type { ComponentType } from 'react';
+
 export interface SecureStorageAdapter {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
@@ -6,6 +8,11 @@ export interface SecureStorageAdapter {
 
 export interface SharingAdapter {
   shareText(text: string): Promise<void>;
+  /** html is one A4 page. */
+  printPage(html: string): Promise<void>;
+  sharePageAsPdf(html: string): Promise<void>;
+  /** Deletes the app's copies of the files that it has shared. */
+  deleteSharedFiles(): void;
 }
 
 export type PhotoSource = 'gallery' | 'camera';
@@ -51,10 +58,21 @@ export interface NotificationAdapter {
   subscribeToTaps(onTap: (href: string) => void): () => void;
 }
 
+export interface DateTimePickerProps {
+  label: string;
+  value: Date;
+  minimumDate: Date;
+  onChange: (value: Date) => void;
+  /** Called by a picker that is a dialog, once it has closed. */
+  onClose: () => void;
+}
+
 /** The capabilities that only a phone has. An entry point passes them to createApp. */
 export interface PlatformAdapters {
   secureStorage: SecureStorageAdapter;
   sharing: SharingAdapter;
   photos: PhotoAdapter;
+  /** Shows the system's date and time picker while mounted. */
+  DateTimePicker: ComponentType<DateTimePickerProps>;
   notifications: NotificationAdapter;
 }

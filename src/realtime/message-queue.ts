@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { ApiError, hasErrorCode, isTransientError } from '@/api/api-error';
+import { ApiError, getErrorCode, hasErrorCode, isTransientError } from '@/api/api-error';
 import { isSocketConnected } from '@/api/socket-client';
 import {
   appendQueuedMessage,
@@ -69,7 +69,7 @@ async function flushConversation(conversationId: string): Promise<void> {
       return;
     }
     updateQueuedMessage(message.id, {
-      errorCode: error instanceof ApiError ? error.code : 'internal_error',
+      errorCode: getErrorCode(error),
     });
   } finally {
     sendingConversationIds.delete(conversationId);

@@ -1,5 +1,5 @@
 import { omit } from 'es-toolkit';
-import type { PostRequest } from '@/api/schema';
+import type { Post, PostRequest } from '@/api/schema';
 import { createPersistedStore } from '@/storage/persisted-store';
 
 /** A picked photo that is not part of a stored post or message yet. */
@@ -9,17 +9,36 @@ export interface LocalPhoto {
   uploadedPath?: string;
 }
 
+export interface EventDraft {
+  title: string;
+  startsAt: string | null;
+  endsAt: string | null;
+  location: string;
+}
+
+export interface PollDraft {
+  options: string[];
+  closesAt: string | null;
+}
+
+/** Holds the fields of every kind, so that switching the kind loses nothing. */
 export interface PostDraft {
   /** The last attempt to publish. The server may have stored it although no response arrived. */
   lastRequest: PostRequest | null;
   text: string;
   photos: LocalPhoto[];
+  kind: Post['kind'];
+  event: EventDraft;
+  poll: PollDraft;
 }
 
 export const usePostDraftStore = createPersistedStore<PostDraft>('post-draft', {
   lastRequest: null,
   text: '',
   photos: [],
+  kind: 'post',
+  event: { title: '', startsAt: null, endsAt: null, location: '' },
+  poll: { options: ['', ''], closesAt: null },
 });
 
 export interface MessageDraft {

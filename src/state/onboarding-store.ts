@@ -8,6 +8,8 @@ interface OnboardingState {
   resendAt: number;
   /** True from the creation of a building until its admin has seen the invite code. */
   isNewBuilding: boolean;
+  /** The code of the last invitation link, kept through sign-in and profile setup. */
+  inviteCode: string;
 }
 
 export const useOnboardingStore = createPersistedStore<OnboardingState>('onboarding', {
@@ -15,4 +17,5 @@ export const useOnboardingStore = createPersistedStore<OnboardingState>('onboard
   isLinkSent: false,
   resendAt: 0,
   isNewBuilding: false,
+  inviteCode: '',
 });

@@ -1,5 +1,6 @@
 import { BUILDING_KEY, queryClient } from '@/api/query-client';
 import { getAdapters } from '@/config/runtime';
+import { useCommentDraftStore, usePendingCommentStore } from '@/state/comment-stores';
 import { useMessageDraftStore, usePostDraftStore } from '@/state/draft-stores';
 import { useMessageQueueStore } from '@/state/message-queue-store';
 import { useOverlayStore } from '@/state/overlay-store';
@@ -20,7 +21,8 @@ export async function clearPrivateData(
   useOverlayStore.setState({ sheet: null, notification: null });
   queryClient.removeQueries({ queryKey: endedScope === 'building' ? [BUILDING_KEY] : [] });
   if (endedScope !== 'session') clearUnsentData();
-  const { photos, notifications } = getAdapters();
+  const { photos, notifications, sharing } = getAdapters();
+  sharing.deleteSharedFiles();
   await Promise.allSettled([
     flushCache(),
     photos.clearImageCache(),
@@ -34,5 +36,7 @@ function clearUnsentData(): void {
   resetStore(useReadMarkStore);
   resetStore(useMessageDraftStore);
   resetStore(usePostDraftStore);
+  resetStore(useCommentDraftStore);
+  resetStore(usePendingCommentStore);
   deleteUnusedPhotos();
 }

@@ -43,3 +43,10 @@ export function formatDay(date: string, now: number): string {
   if (dayCount === 1) return t('time.yesterday');
   return formatDate(date, dayjs(date).isSame(now, 'year') ? 'longDay' : 'dayMonthYear');
 }
+
+/** Returns "Sat 18:30", "Sat 18:30 – 21:00", or with the end's date if that is another day. */
+export function formatTimeRange(startsAt: string, endsAt: string | null): string {
+  const start = `${formatDate(startsAt, 'weekday')} ${formatDate(startsAt, 'time')}`;
+  if (!endsAt) return start;
+  return `${start} – ${formatDate(endsAt, dayjs(endsAt).isSame(startsAt, 'day') ? 'time' : 'dateTime')}`;
+}

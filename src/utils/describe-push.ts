@@ -10,6 +10,10 @@ function getDestination({
     case 'message':
       return { channel: 'messages', href: `/chats/${targetId}` };
     case 'post':
+    case 'comment':
+    case 'eventReminder':
+    case 'eventMoved':
+    case 'eventCancelled':
       return { channel: 'posts', href: `/posts/${targetId}` };
     case 'joinRequest':
     case 'promoted':

@@ -8,12 +8,27 @@ export interface TextSegment {
   url?: string;
 }
 
-/** Splits text into plain segments and segments that link to a web or email address. */
+const DIGIT_SEQUENCE_PATTERN = /((?:\+|\b)\d(?:(?:[ \u00A0./-]| ?\(|\) ?)?\d)+\b)/;
+/** Fewer digits would also match dates. */
+const PHONE_NUMBER_PATTERN = /^\+?\d{9,15}$/;
+
+function splitPhoneNumbers(text: string): TextSegment[] {
+  // With a capture group, split puts the matches at the odd indexes.
+  return text.split(DIGIT_SEQUENCE_PATTERN).map((part, index) => {
+    const number = part.replace('(0)', '').replace(/[^+\d]/g, '');
+    return {
+      text: part,
+      url: index % 2 === 1 && PHONE_NUMBER_PATTERN.test(number) ? `tel:${number}` : undefined,
+    };
+  });
+}
+
+/** Splits text into plain segments, and links to web addresses, email addresses and phone numbers. */
 export function splitLinks(text: string): TextSegment[] {
-  return tokenize(text).map((token) => {
+  return tokenize(text).flatMap((token) => {
     const url = token.toHref('https');
     const isLink = token.isLink && /^(https?|mailto):/i.test(url);
-    return { text: token.toString(), url: isLink ? url : undefined };
+    return isLink ? { text: token.toString(), url } : splitPhoneNumbers(token.toString());
   });
 }
 

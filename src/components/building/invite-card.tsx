@@ -3,11 +3,11 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Gradient } from '@/components/ui/gradient';
 import { Icon } from '@/components/ui/icon';
-import { showConfirmation } from '@/components/ui/sheets';
+import { showConfirmation, showMenu } from '@/components/ui/sheets';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { getAdapters } from '@/config/runtime';
-import { regenerateInviteCode } from '@/hooks/building';
+import { getAdapters, getApiUrl } from '@/config/runtime';
+import { printPoster, regenerateInviteCode, sharePoster } from '@/hooks/building';
 import { useBuilding } from '@/hooks/me';
 import { CARD_GRADIENT } from '@/theme/artwork';
 import { copyText } from '@/utils/clipboard';
@@ -21,7 +21,15 @@ export function InviteCard({ canRegenerate }: { canRegenerate?: boolean }) {
   const { inviteCode, name } = building;
   const code = formatInviteCode(inviteCode);
   const shareInvitation = () =>
-    getAdapters().sharing.shareText(t('invite.shareText', { building: name, code }));
+    getAdapters().sharing.shareText(
+      t('invite.shareText', { building: name, code, url: `${getApiUrl()}/invite/${inviteCode}` }),
+    );
+
+  const showPosterMenu = () =>
+    showMenu(t('invite.posterTitle'), [
+      { icon: 'print', title: t('invite.print'), onPress: printPoster },
+      { icon: 'document', title: t('invite.sharePdf'), onPress: sharePoster },
+    ]);
 
   const confirmRegeneration = () =>
     showConfirmation({
@@ -54,6 +62,13 @@ export function InviteCard({ canRegenerate }: { canRegenerate?: boolean }) {
           icon="share-outline"
           label={t('invite.share')}
           onPress={shareInvitation}
+        />
+        <Button
+          isCompact
+          variant="onGradient"
+          icon="qr-code-outline"
+          label={t('invite.poster')}
+          onPress={showPosterMenu}
         />
         {canRegenerate && (
           <Button

@@ -5,6 +5,7 @@ import { openProfile } from '@/components/directory/resident-row';
 import { StackHeader } from '@/components/navigation/stack-header';
 import { getBlockItem } from '@/components/profile/block-item';
 import { PersonLink } from '@/components/profile/person-link';
+import { getReportItem } from '@/components/reports/report-sheet';
 import { IconButton } from '@/components/ui/icon-button';
 import { showMenu } from '@/components/ui/sheets';
 import { useIsBlocked } from '@/hooks/blocks';
@@ -33,6 +34,7 @@ export function ChatHeader({ conversation }: { conversation: Conversation }) {
                   title: t('chat.viewProfile'),
                   onPress: () => openProfile(profile.userId),
                 },
+                getReportItem('user', profile.userId),
                 getBlockItem(profile, isBlocked),
               ])
             }

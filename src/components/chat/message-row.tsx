@@ -2,9 +2,8 @@ import { isEqual } from 'es-toolkit';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '@/components/ui/button';
-import { ErrorText } from '@/components/ui/error-text';
 import { ProgressBar } from '@/components/ui/progress-bar';
+import { SendFailure } from '@/components/ui/send-failure';
 import { Text } from '@/components/ui/text';
 import { useNow } from '@/hooks/use-now';
 import { retryMessage } from '@/realtime/message-queue';
@@ -55,23 +54,11 @@ function DeliveryStatus({ row }: { row: ChatRow }) {
   }
   if (row.errorCode) {
     return (
-      <View className="items-end gap-1.5 py-1">
-        <ErrorText>{t(`errors.${row.errorCode}`)}</ErrorText>
-        <View className="max-w-full flex-row flex-wrap justify-end gap-2">
-          <Button
-            isCompact
-            variant="secondary"
-            label={t('common.retry')}
-            onPress={() => retryMessage(row)}
-          />
-          <Button
-            isCompact
-            variant="destructive"
-            label={t('common.discard')}
-            onPress={() => removeQueuedMessage(row.id)}
-          />
-        </View>
-      </View>
+      <SendFailure
+        errorCode={row.errorCode}
+        onRetry={() => retryMessage(row)}
+        onDiscard={() => removeQueuedMessage(row.id)}
+      />
     );
   }
   if (!row.isOwn || !row.isLast || row.isDeleted) return null;

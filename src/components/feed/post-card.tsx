@@ -10,6 +10,8 @@ import { LinkedText } from '@/components/ui/linked-text';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { PostAuthor } from './post-author';
+import { PostBody } from './post-body';
+import { PostFooter } from './post-footer';
 import { PostMenuButton } from './post-menu-button';
 
 const PREVIEW_LINE_COUNT = 6;
@@ -28,20 +30,23 @@ export const PostCard = memo(function PostCard({ post }: { post: Post }) {
         <PostAuthor post={post} />
         <PostMenuButton post={post} variant="plain" />
       </View>
-      {post.text !== '' && (
-        <Touchable accessibilityRole="link" onPress={openPost} className="gap-1">
-          <LinkedText
-            text={post.text}
-            numberOfLines={isTruncated ? PREVIEW_LINE_COUNT : undefined}
-          />
-          {isTruncated && (
-            <Text variant="label" color="link">
-              {t('post.readMore')}
-            </Text>
-          )}
-        </Touchable>
-      )}
-      <PhotoGrid photos={post.photos} />
+      <PostBody post={post} onPressEvent={openPost}>
+        {post.text !== '' && (
+          <Touchable accessibilityRole="link" onPress={openPost} className="gap-1">
+            <LinkedText
+              text={post.text}
+              numberOfLines={isTruncated ? PREVIEW_LINE_COUNT : undefined}
+            />
+            {isTruncated && (
+              <Text variant="label" color="link">
+                {t('post.readMore')}
+              </Text>
+            )}
+          </Touchable>
+        )}
+        <PhotoGrid photos={post.photos} />
+      </PostBody>
+      <PostFooter post={post} onPressComments={openPost} />
     </Card>
   );
 }, isEqual);

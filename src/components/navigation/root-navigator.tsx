@@ -51,6 +51,8 @@ export function RootNavigator() {
           <Stack.Screen name="posts/new" options={slideUpOptions} />
           <Stack.Screen name="posts/[postId]/index" />
           <Stack.Screen name="posts/[postId]/edit" />
+          <Stack.Screen name="posts/[postId]/attendees" />
+          <Stack.Screen name="posts/search" />
           <Stack.Screen
             name="photos"
             options={{
@@ -68,10 +70,12 @@ export function RootNavigator() {
           <Stack.Screen name="residents/[userId]" />
           <Stack.Screen name="account/blocked" />
           <Stack.Screen name="building/invite" />
+          <Stack.Screen name="building/info/index" />
           <Stack.Protected guard={isAdmin}>
             <Stack.Screen name="building/members" />
             <Stack.Screen name="building/reports" />
             <Stack.Screen name="building/settings" />
+            <Stack.Screen name="building/info/[entryId]" />
           </Stack.Protected>
         </Stack.Protected>
 
@@ -84,6 +88,7 @@ export function RootNavigator() {
         <Stack.Protected guard={!isSignedIn}>
           <Stack.Screen name="auth/verify" />
         </Stack.Protected>
+        <Stack.Screen name="invite/[code]" />
       </Stack>
       {isSignedIn && <SystemNotifications />}
       {stage === 'approved' && <AppIconBadge />}

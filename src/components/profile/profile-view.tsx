@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import type { Resident } from '@/api/schema';
 import { openChat } from '@/components/chat/open-chat';
+import { getReportItem } from '@/components/reports/report-sheet';
 import { Button } from '@/components/ui/button';
 import { RowGroup } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
@@ -47,6 +48,7 @@ export function ProfileView({ resident }: { resident: Resident }) {
       )}
       {!isSelf && (
         <RowGroup>
+          <ListRow {...getReportItem('user', resident.userId)} />
           <ListRow {...getBlockItem(resident, isBlocked)} />
         </RowGroup>
       )}

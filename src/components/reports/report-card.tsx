@@ -61,7 +61,9 @@ export function ReportCard({ report }: { report: Report }) {
           label={t('reports.dismiss')}
           onPress={() => resolveReport(report.id, 'dismiss')}
         />
-        <Button variant="destructive" label={t('common.delete')} onPress={confirmDeletion} />
+        {report.targetType !== 'user' && (
+          <Button variant="destructive" label={t('common.delete')} onPress={confirmDeletion} />
+        )}
       </ButtonPair>
     </Card>
   );

@@ -2,7 +2,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ReportRequest, ReportTargetType } from '@/api/schema';
 import { FormTextField } from '@/components/ui/form-text-field';
-import { showConfirmation } from '@/components/ui/sheets';
+import { showConfirmation, type MenuItem } from '@/components/ui/sheets';
 import { SubmitButton } from '@/components/ui/submit-button';
 import { MAX_LENGTH } from '@/config/limits';
 import { createReport } from '@/hooks/reports';
@@ -45,7 +45,15 @@ function ReportForm(target: Omit<ReportRequest, 'reason'>) {
   );
 }
 
-export function showReportSheet(targetType: ReportTargetType, targetId: string): void {
+export function getReportItem(targetType: ReportTargetType, targetId: string): MenuItem {
+  return {
+    icon: 'flag',
+    title: i18n.t('reports.report'),
+    onPress: () => showReportSheet(targetType, targetId),
+  };
+}
+
+function showReportSheet(targetType: ReportTargetType, targetId: string): void {
   showSheet({
     title: i18n.t(`reports.sheetTitle.${targetType}`),
     message: i18n.t('reports.sheetMessage'),

@@ -29,6 +29,7 @@ export function BuildingSection() {
       {isAdmin && (
         <LinkRow icon="business" title={t('building.settings')} href="/building/settings" />
       )}
+      <LinkRow icon="information-circle" title={t('info.title')} href="/building/info" />
       <LinkRow icon="person-add" title={t('invite.title')} href="/building/invite" />
     </RowSection>
   );

@@ -1,0 +1,14 @@
+import type { SharingAdapter } from '@/platform/adapters';
+
+/** The browser's print dialog can also save the page as a PDF. */
+async function openPage(html: string): Promise<void> {
+  window.open(URL.createObjectURL(new Blob([html], { type: 'text/html' })));
+}
+
+export const browserSharing: SharingAdapter = {
+  shareText: async (text) => void prompt('Share', text),
+  printPage: openPage,
+  sharePageAsPdf: openPage,
+  // The preview keeps no copy of a shared file.
+  deleteSharedFiles() {},
+};
