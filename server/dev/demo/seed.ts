@@ -8,6 +8,7 @@ import { createSeedContext } from './context.js';
 import { seedAvatars } from './seed-avatars.js';
 import { seedBuilding } from './seed-building.js';
 import { seedChats } from './seed-chats.js';
+import { seedInfo } from './seed-info.js';
 import { seedPosts } from './seed-posts.js';
 
 async function seedDemoData(config: Config, logger: Logger): Promise<void> {
@@ -16,6 +17,7 @@ async function seedDemoData(config: Config, logger: Logger): Promise<void> {
     const getResident = await seedBuilding(context);
     await seedAvatars(context, getResident);
     await seedPosts(context, getResident);
+    await seedInfo(context, getResident);
     await seedChats(context, getResident);
   } finally {
     await context.tasks.waitUntilIdle();

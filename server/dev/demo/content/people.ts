@@ -89,6 +89,8 @@ export const NEIGHBORS = {
 
 export type ResidentUsername = typeof ADMIN.username | keyof typeof NEIGHBORS;
 
+export const RESIDENT_USERNAMES = [ADMIN.username, ...Object.keys(NEIGHBORS)] as ResidentUsername[];
+
 export const AVATARS = [
   { username: 'genevieve', picture: 'avatar-sunflower.svg' },
   { username: 'marcel', picture: 'avatar-chess.svg' },

@@ -1,26 +1,21 @@
-import type { DemoTime } from '../clock.js';
-import type { PictureFileName } from '../store-picture.js';
-import type { ResidentUsername } from './people.js';
-
-interface DemoPost {
-  author: ResidentUsername;
-  time: DemoTime;
-  text: string;
-  pictures?: PictureFileName[];
-  report?: { reporter: ResidentUsername; time: DemoTime; reason: string };
-}
+import type { DemoPost } from '../post-types.js';
 
 /** Oldest first: the feed is sorted by insertion order. */
-export const POSTS: DemoPost[] = [
+export const OLDER_POSTS: DemoPost[] = [
   {
     author: 'camille',
     time: { daysAgo: 35, localTime: '18:40' },
     text: 'Welcome, everyone! All 24 of us are here now. Use the feed for building news, invitations and small favors, and we can finally retire the notes taped in the elevator.',
+    reactionCount: 19,
   },
   {
     author: 'henri',
     time: { daysAgo: 34, localTime: '09:15' },
     text: 'My granddaughter installed this for me. Good morning to all from the first floor.',
+    reactionCount: 11,
+    comments: [
+      { author: 'amara', time: { daysAgo: 34, localTime: '09:40' }, text: 'Good morning, Henri!' },
+    ],
   },
   {
     author: 'priya',
@@ -30,22 +25,51 @@ export const POSTS: DemoPost[] = [
   {
     author: 'karim',
     time: { daysAgo: 30, localTime: '12:30' },
-    text: 'I’m clearing out the bike room next month. Please tie a label with your apartment number to your bike.',
+    text: 'Please tie a label with your apartment number to your bike beforehand. I’ll bring the croissants.',
+    kind: 'event',
+    event: {
+      title: 'Bike room clear-out',
+      startTime: { daysAgo: 12, localTime: '10:00' },
+      endTime: { daysAgo: 12, localTime: '12:00' },
+      location: 'Bike room',
+      goingCount: 7,
+      declinedCount: 3,
+    },
+    reactionCount: 6,
   },
   {
     author: 'amara',
     time: { daysAgo: 28, localTime: '16:20' },
     text: 'Can anyone recommend a dentist nearby who takes new patients?',
+    kind: 'helpRequest',
+    isResolved: true,
+    comments: [
+      {
+        author: 'ines',
+        time: { daysAgo: 28, localTime: '17:05' },
+        text: 'The practice above the pharmacy took me within a week.',
+      },
+      {
+        author: 'amara',
+        time: { daysAgo: 27, localTime: '10:10' },
+        text: 'I have an appointment. Thank you, Inès!',
+      },
+    ],
   },
   {
     author: 'camille',
     time: { daysAgo: 26, localTime: '20:10' },
     text: 'Notes from the residents’ meeting:\n\n• The stairwell will be repainted in the spring.\n• We are getting two quotes for a new intercom.\n• The courtyard planters were approved.\n• Strollers can stay under the stairs, as long as the cellar door opens fully.\n\nThe full minutes are on the board in the hall. Thank you to the 17 of you who came!',
+    pictures: ['courtyard.svg'],
+    reactionCount: 14,
   },
   {
     author: 'soren',
     time: { daysAgo: 24, localTime: '10:45' },
     text: 'Free to a good home: a pine bookcase (80 × 200 cm), an armchair and a lamp. I can help carry them.',
+    kind: 'helpOffer',
+    isResolved: true,
+    reactionCount: 4,
     pictures: ['bookcase.svg', 'armchair.svg', 'lamp.svg'],
   },
   {
@@ -57,12 +81,15 @@ export const POSTS: DemoPost[] = [
     author: 'lucja',
     time: { daysAgo: 22, localTime: '21:50' },
     text: 'Found, asleep in Marcel’s laundry basket. Thank you all 🐈',
+    reactionCount: 15,
     pictures: ['cat.svg'],
   },
   {
     author: 'linh',
     time: { daysAgo: 20, localTime: '13:25' },
     text: 'My exams are over, so I’m free for babysitting on weekday evenings. Send me a message.',
+    kind: 'helpOffer',
+    reactionCount: 3,
   },
   {
     author: 'paolo',
@@ -73,11 +100,26 @@ export const POSTS: DemoPost[] = [
     author: 'paolo',
     time: { daysAgo: 18, localTime: '11:35' },
     text: 'The elevator is running again.',
+    reactionCount: 13,
   },
   {
     author: 'sofia',
     time: { daysAgo: 16, localTime: '19:00' },
     text: 'My students are giving a small concert at the town hall on Sunday at 16:00. It’s free, and neighbors are very welcome.',
+  },
+  {
+    author: 'camille',
+    time: { daysAgo: 15, localTime: '18:15' },
+    text: 'Which color should the stairwell be painted?',
+    kind: 'poll',
+    poll: {
+      options: [
+        { label: 'Warm white', voteCount: 6 },
+        { label: 'Sage green', voteCount: 12 },
+        { label: 'Pale yellow', voteCount: 3 },
+      ],
+      closingTime: { daysAgo: 8, localTime: '20:00' },
+    },
   },
   {
     author: 'nadia',
@@ -109,6 +151,7 @@ export const POSTS: DemoPost[] = [
     author: 'genevieve',
     time: { daysAgo: 6, localTime: '10:20' },
     text: 'A big thank-you to whoever carried my shopping to my door yesterday. I didn’t catch your name.',
+    reactionCount: 9,
   },
   {
     author: 'victor',
@@ -119,6 +162,15 @@ export const POSTS: DemoPost[] = [
     author: 'chloe',
     time: { daysAgo: 4, localTime: '17:45' },
     text: 'Does anyone have a raclette set we could borrow for Friday evening?',
+    kind: 'helpRequest',
+    isResolved: true,
+    comments: [
+      {
+        author: 'paolo',
+        time: { daysAgo: 4, localTime: '18:05' },
+        text: 'Mine serves eight. Ring at 2B any evening.',
+      },
+    ],
   },
   {
     author: 'yanis',
@@ -134,23 +186,7 @@ export const POSTS: DemoPost[] = [
     author: 'camille',
     time: { daysAgo: 2, localTime: '08:50' },
     text: 'Found a set of keys by the letterboxes this morning. Ring at 2A if they’re yours.',
+    reactionCount: 5,
     pictures: ['keys.svg'],
-  },
-  {
-    author: 'camille',
-    time: { daysAgo: 1, localTime: '09:30' },
-    text: 'Water off on Tuesday, 9:00 to 12:00. The plumber is replacing the main valve, so fill a bottle or two the night before.',
-  },
-  {
-    author: 'jonas',
-    time: { minutesAgo: 180 },
-    text: 'Drinks in the courtyard on Saturday at 18:30! Bring a glass and something to share. If it rains we move to the entrance hall.',
-    pictures: ['courtyard.svg'],
-  },
-  {
-    author: 'elodie',
-    time: { minutesAgo: 25 },
-    text: 'The planters are in. Take any herbs you like, and water them if they look sad.',
-    pictures: ['herb-planter.svg', 'herb-pots.svg'],
   },
 ];
