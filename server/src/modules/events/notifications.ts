@@ -1,10 +1,25 @@
 import { getTimestamp } from '../../clock.js';
 import type { Context } from '../../context.js';
+import type { SystemTransaction } from '../../db/transaction.js';
 import type { PushPayload } from '../../push/push-sender.js';
 import { notifyUsers } from '../notifications/notify.js';
 import { REMINDER_LEAD_MS } from './records.js';
 
-/** Pushes to the current residents who are going to the event payload.targetId. */
+/** Lists the current residents who are going, except those who blocked the event's author. */
+function listRecipientIds(system: SystemTransaction, postId: string): Promise<string[]> {
+  const queryPost = () => system.table('posts').where({ id: postId });
+  const rsvps = system.table('rsvps').where({ post_id: postId, status: 'going' });
+  const blocks = system.table('blocks').whereIn('blocked_id', queryPost().select('author_id'));
+  return system
+    .table('memberships')
+    .where({ status: 'approved' })
+    .whereIn('building_id', queryPost().select('building_id'))
+    .whereIn('user_id', rsvps.select('user_id'))
+    .whereNotIn('user_id', blocks.select('blocker_id'))
+    .pluck('user_id');
+}
+
+/** Pushes to the attendees of the event payload.targetId. */
 export function notifyAttendees(
   context: Context,
   payload: PushPayload & { targetId: string },
@@ -12,21 +27,7 @@ export function notifyAttendees(
 ): void {
   context.tasks.start('notifyAttendees', async () => {
     const recipientIds = await context.db.runAsSystem((system) =>
-      system
-        .table('memberships')
-        .where({ status: 'approved' })
-        .whereIn(
-          'building_id',
-          system.table('posts').where({ id: payload.targetId }).select('building_id'),
-        )
-        .whereIn(
-          'user_id',
-          system
-            .table('rsvps')
-            .where({ post_id: payload.targetId, status: 'going' })
-            .select('user_id'),
-        )
-        .pluck('user_id'),
+      listRecipientIds(system, payload.targetId),
     );
     notifyUsers(context, { senderId, recipientIds, toggle: 'posts', payload });
   });

@@ -7,7 +7,8 @@ import { deleteReportedMessage } from '../chat/delete-message.js';
 import { requireCommentRow } from '../comments/records.js';
 import { deleteComment } from '../comments/service.js';
 import { findResident } from '../directory/residents.js';
-import { requirePostRow } from '../posts/assemble.js';
+import { readPost, requirePostRow } from '../posts/assemble.js';
+import { getFullText } from '../posts/content.js';
 import { deletePost } from '../posts/delete.js';
 import type { Report } from './schemas.js';
 
@@ -23,8 +24,8 @@ interface ReportTarget {
 export const REPORT_TARGETS: Record<Report['targetType'], ReportTarget> = {
   post: {
     async readSnapshot(trx, postId) {
-      const post = await requirePostRow(trx, postId);
-      return { authorId: post.author_id, text: post.text };
+      const row = await requirePostRow(trx, postId);
+      return { authorId: row.author_id, text: getFullText(await readPost(trx, postId)) };
     },
     deleteContent: deletePost,
   },
