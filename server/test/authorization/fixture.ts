@@ -1,5 +1,10 @@
 import supertest from 'supertest';
 import {
+  createCalendarToken,
+  createTestActivity,
+  createTestInfoEntry,
+} from '../support/content.js';
+import {
   createTestApplicant,
   createTestBuilding,
   createTestConversation,
@@ -26,7 +31,7 @@ export const CALLERS = [
 
 export type Caller = (typeof CALLERS)[number];
 
-/** Starts a server whose resident has a reported photo post and a message to a neighbor. */
+/** Starts a server whose resident has content of each kind, and whose photo post is reported. */
 export async function startServerWithContent() {
   const fixture = await startServerWithBuilding();
   const { server, building, admin, resident } = fixture;
@@ -39,8 +44,14 @@ export async function startServerWithContent() {
   const [report] = await listReports(admin);
   const applicant = await createTestApplicant(server, building);
   const { token } = await requestSignInLink(server, 'visitor@example.org');
+  const activity = await createTestActivity(resident, resident);
+  const helpRequestId: string = (await createTestPost(resident, { kind: 'helpRequest' })).id;
   return {
     ...fixture,
+    ...activity,
+    helpRequestId,
+    infoEntryId: await createTestInfoEntry(admin),
+    calendarToken: await createCalendarToken(neighbor, activity.eventId),
     neighbor,
     applicant,
     photoPath,

@@ -76,7 +76,7 @@ describe('HTTP authorization', () => {
     },
   );
 
-  it('returns 404 to an admin of another building for each admin operation on an id', async () => {
+  it('refuses each admin operation on an id to an admin of another building', async () => {
     const fixture = await startServerWithContent();
     const { admin } = await createTestBuilding(fixture.server);
     const rows = operations.filter(
@@ -85,7 +85,9 @@ describe('HTTP authorization', () => {
 
     for (const { operation } of rows) {
       const response = await callOperation(admin, operation, fixture);
-      expect.soft(response.status, operation).toBe(404);
+      // This operation creates the entry of an unknown id, so a used id is a conflict.
+      const expectedStatus = operation === 'put /building/info/{id}' ? 409 : 404;
+      expect.soft(response.status, operation).toBe(expectedStatus);
     }
   });
 });

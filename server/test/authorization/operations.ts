@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { INFO_ENTRY } from '../support/content.js';
 import type { Caller, Fixture } from './fixture.js';
 
 interface OperationRow {
@@ -30,6 +31,10 @@ function allowResidents(status: number) {
 
 function allowSameBuilding(status: number) {
   return { ...allowResidents(status), otherResident: 404 };
+}
+
+function allowAuthor(status: number) {
+  return { ...allowSameBuilding(status), admin: 403 };
 }
 
 function allowConversationMembers(status: number) {
@@ -120,12 +125,86 @@ export const OPERATION_ROWS: Record<string, OperationRow> = {
     getRequest: ({ postId }) => ({ parameter: postId }),
   },
   'put /posts/{id}': {
-    expected: { ...allowSameBuilding(200), admin: 403 },
+    expected: allowAuthor(200),
     getRequest: ({ postId }) => ({ parameter: postId, body: { text: 'New' } }),
   },
   'delete /posts/{id}': {
     expected: allowSameBuilding(204),
     getRequest: ({ postId }) => ({ parameter: postId }),
+  },
+  'get /posts/{id}/comments': {
+    expected: allowSameBuilding(200),
+    getRequest: ({ postId }) => ({ parameter: postId }),
+  },
+  'post /posts/{id}/comments': {
+    expected: allowSameBuilding(200),
+    getRequest: ({ postId }) => ({ parameter: postId, body: { id: randomUUID(), text: 'New' } }),
+  },
+  'delete /comments/{id}': {
+    expected: allowSameBuilding(204),
+    getRequest: ({ commentId }) => ({ parameter: commentId }),
+  },
+  'put /posts/{id}/comment-status': {
+    expected: allowSameBuilding(200),
+    getRequest: ({ postId }) => ({ parameter: postId, body: { isClosed: true } }),
+  },
+  'put /posts/{id}/reaction': {
+    expected: allowSameBuilding(200),
+    getRequest: ({ postId }) => ({ parameter: postId }),
+  },
+  'delete /posts/{id}/reaction': {
+    expected: allowSameBuilding(200),
+    getRequest: ({ eventId }) => ({ parameter: eventId }),
+  },
+  'put /posts/{id}/help-status': {
+    expected: allowAuthor(200),
+    getRequest: ({ helpRequestId }) => ({ parameter: helpRequestId, body: { isResolved: true } }),
+  },
+  'put /posts/{id}/pin': {
+    expected: allowAdmins(200),
+    getRequest: ({ postId }) => ({ parameter: postId, body: {} }),
+  },
+  'delete /posts/{id}/pin': {
+    expected: allowAdmins(200),
+    getRequest: ({ postId }) => ({ parameter: postId }),
+  },
+  'put /posts/{id}/rsvp': {
+    expected: allowSameBuilding(200),
+    getRequest: ({ eventId }) => ({ parameter: eventId, body: { status: 'going' } }),
+  },
+  'post /posts/{id}/cancellation': {
+    expected: allowAuthor(200),
+    getRequest: ({ eventId }) => ({ parameter: eventId }),
+  },
+  'get /posts/{id}/attendees': {
+    expected: allowSameBuilding(200),
+    getRequest: ({ eventId }) => ({ parameter: eventId }),
+  },
+  'post /posts/{id}/calendar-link': {
+    expected: allowSameBuilding(200),
+    getRequest: ({ eventId }) => ({ parameter: eventId }),
+  },
+  'put /posts/{id}/vote': {
+    expected: allowSameBuilding(200),
+    getRequest: ({ pollId }) => ({ parameter: pollId, body: { optionIndex: 0 } }),
+  },
+  'put /building/info/{id}': {
+    expected: allowAdmins(200),
+    getRequest: ({ infoEntryId }) => ({ parameter: infoEntryId, body: INFO_ENTRY }),
+  },
+  'delete /building/info/{id}': {
+    expected: allowAdmins(204),
+    getRequest: ({ infoEntryId }) => ({ parameter: infoEntryId }),
+  },
+  'get /building/info': { expected: allowResidents(200) },
+  'get /building/poster': { expected: allowResidents(200) },
+  'get /invite/{code}': {
+    expected: allowEveryone(200),
+    getRequest: ({ building }) => ({ parameter: building.inviteCode }),
+  },
+  'get /calendar/event.ics': {
+    expected: allowEveryone(200),
+    getRequest: ({ calendarToken }) => ({ query: { token: calendarToken } }),
   },
   'post /conversations': {
     expected: allowSameBuilding(200),

@@ -43,7 +43,9 @@ describe('PUT /posts/:id', () => {
 
     await resident.api.put(postUrl).send({ text: 'New' });
 
-    expect(await getReceivedPayloads(socket, 'post:updated')).toEqual([{ postId: post.id }]);
+    expect(await getReceivedPayloads(socket, 'post:updated')).toEqual([
+      { postId: post.id, isPinned: false },
+    ]);
   });
 });
 
