@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import { sendMessage } from './support/actions';
 import {
   createNumberedTexts,
@@ -14,18 +13,15 @@ import {
 import { expect, test } from './support/fixtures';
 import { readPushes } from './support/inbox';
 import { getButton, getMessage, getOfflineBanner, getPost, getTab } from './support/locators';
-import { disconnectNetwork, reconnectNetwork, reloadWithoutApi } from './support/network';
+import {
+  disconnectNetwork,
+  reconnectNetwork,
+  reloadWithoutApi,
+  waitUntilPersisted,
+} from './support/network';
 import { waitForPushRegistration } from './support/notifications';
 import { getImageSizes, pickFromGallery, PORTRAIT_PHOTO, PORTRAIT_SIZE } from './support/photos';
 import { scrollUntilVisible } from './support/scrolling';
-
-/** The app throttles its writes to storage, so a reload must wait for them. */
-async function waitUntilPersisted(page: Page, expectedTexts: string[]) {
-  await page.waitForFunction((texts) => {
-    const storedText = Object.values(localStorage).join();
-    return texts.every((text) => storedText.includes(text));
-  }, expectedTexts);
-}
 
 test.beforeEach(({ allowedConsoleErrors }) => {
   allowedConsoleErrors.push(/net::ERR_INTERNET_DISCONNECTED/);

@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { readSignInMail } from './inbox';
-import { getButton, getField, getHeading } from './locators';
+import { getButton, getField, getHeading, getRadio } from './locators';
 
 /** Submits the sign-in form, and returns the mail that it sends. */
 export async function submitEmail(page: Page, email: string) {
@@ -46,4 +46,9 @@ export async function sendMessage(page: Page, text: string) {
 
 export async function clickDialogButton(page: Page, name: string) {
   await getButton(page.getByRole('dialog'), name).click();
+}
+
+export async function openComposer(page: Page, kindLabel: string) {
+  await getButton(page, 'New post').click();
+  await getRadio(page.getByRole('radiogroup', { name: 'Kind of post' }), kindLabel).click();
 }

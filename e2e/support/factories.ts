@@ -7,6 +7,7 @@ import type {
   Membership,
   Message,
   Post,
+  PostRequest,
   ProfileRequest,
   Session,
 } from '@/api/schema';
@@ -93,6 +94,21 @@ export async function createTestPost(
   return callApi<Post>('POST', '/posts', {
     session,
     body: { id: randomUUID(), text, photoPaths },
+  });
+}
+
+export function createTestPostOfKind(
+  { session }: TestUser,
+  kind: Post['kind'],
+  content: Omit<PostRequest, 'id' | 'kind'>,
+) {
+  return callApi<Post>('POST', '/posts', { session, body: { id: randomUUID(), kind, ...content } });
+}
+
+export function createTestComment({ session }: TestUser, postId: string, text: string) {
+  return callApi('POST', `/posts/${postId}/comments`, {
+    session,
+    body: { id: randomUUID(), text },
   });
 }
 

@@ -1,5 +1,11 @@
 /* eslint-disable no-empty-pattern -- Playwright reads the dependencies of a fixture from this pattern. */
-import { test as baseTest, expect, type BrowserContext, type Page } from '@playwright/test';
+import {
+  test as baseTest,
+  expect,
+  type BrowserContext,
+  type BrowserContextOptions,
+  type Page,
+} from '@playwright/test';
 import { APP_URL } from './addresses';
 import {
   createTestBuilding,
@@ -19,7 +25,11 @@ interface Fixtures {
   /** Whether pages close each in-app notification banner, which covers the top of the screen. */
   shouldDismissBanners: boolean;
   /** Opens path in a new browser context, signed in as user unless user is null. */
-  openPage: (user: TestUser | null, path?: string) => Promise<Page>;
+  openPage: (
+    user: TestUser | null,
+    path?: string,
+    options?: BrowserContextOptions,
+  ) => Promise<Page>;
 }
 
 /** Holds session where browserAdapters.secureStorage reads it. */
@@ -48,10 +58,11 @@ export const test = baseTest.extend<Fixtures>({
     const contexts: BrowserContext[] = [];
     const errors: string[] = [];
 
-    await provideFixture(async (user, path = '/') => {
-      const context = await browser.newContext(
-        user ? { storageState: createStorageState(user) } : {},
-      );
+    await provideFixture(async (user, path = '/', options = {}) => {
+      const context = await browser.newContext({
+        ...options,
+        ...(user && { storageState: createStorageState(user) }),
+      });
       contexts.push(context);
       const page = await context.newPage();
       page.on('pageerror', (error) => errors.push(error.stack ?? error.message));

@@ -1,10 +1,21 @@
 import type { PushPayload } from '@/api/schema';
 import { INBOX_URL } from './addresses';
 
+interface InboxMail {
+  text: string;
+  code: string | null;
+  previewLink: string | null;
+}
+
+/** Reads the mails to email, newest first. */
+export async function readMails(email: string) {
+  const response = await fetch(`${INBOX_URL}/api/mails?to=${encodeURIComponent(email)}`);
+  return (await response.json()) as InboxMail[];
+}
+
 /** Reads the newest sign-in mail to email. The inbox has it before POST /auth/link responds. */
 export async function readSignInMail(email: string) {
-  const response = await fetch(`${INBOX_URL}/api/mails?to=${encodeURIComponent(email)}`);
-  const mails = (await response.json()) as { code: string | null; previewLink: string | null }[];
+  const mails = await readMails(email);
   const mail = mails.find(({ code }) => code !== null);
   if (!mail?.code || !mail.previewLink)
     throw new Error(`The inbox has no sign-in mail to ${email}`);

@@ -12,6 +12,9 @@ export const getField = (scope: Scope, name: Name) =>
 export const getHeading = (scope: Scope, name: Name) =>
   scope.getByRole('heading', { name, exact: true });
 
+export const getRadio = (scope: Scope, name: Name) =>
+  scope.getByRole('radio', { name, exact: true });
+
 /** Matches the tab with or without a badge. */
 export const getTab = (page: Page, title: string) => page.getByRole('tab', { name: title });
 
@@ -20,6 +23,10 @@ export const getPost = (page: Page, text: string) =>
 
 /** The label of a bubble is "sender, text, time", then the status for an own message. */
 export const getMessage = (page: Page, text: string) =>
+  page.getByRole('button', { name: `, ${text},` });
+
+/** The label of a comment is "author, text, details". */
+export const getComment = (page: Page, text: string) =>
   page.getByRole('button', { name: `, ${text},` });
 
 export const getOfflineBanner = (page: Page) =>

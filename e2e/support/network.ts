@@ -26,3 +26,11 @@ export async function reloadWithoutApi(page: Page) {
     isReachable = true;
   };
 }
+
+/** The app throttles its writes to storage, so a reload must wait for them. */
+export async function waitUntilPersisted(page: Page, expectedTexts: string[]) {
+  await page.waitForFunction((texts) => {
+    const storedText = Object.values(localStorage).join();
+    return texts.every((text) => storedText.includes(text));
+  }, expectedTexts);
+}
