@@ -42,8 +42,8 @@ const TEMPLATE = `<!doctype html>
     <h1 style="margin:0 0 12px;color:${COLORS.foreground};font-size:26px;line-height:1.2;font-weight:800">{{title}}</h1>
     {{#paragraphs}}<p style="white-space:pre-line">{{.}}</p>{{/paragraphs}}
     {{#action}}<a href="{{url}}" style="display:block;margin:20px 0;padding:16px;border-radius:999px;background:${COLORS.accent};color:${COLORS.onAccent};font-weight:700;text-align:center;text-decoration:none">{{label}}</a>{{/action}}
-    {{#code}}<p>{{label}}</p>
-    <p style="padding:16px;border-radius:16px;background:${COLORS.primaryContainer};color:${COLORS.foreground};font-size:30px;font-weight:800;letter-spacing:4px;text-align:center;user-select:all">{{value}}</p>{{/code}}
+    {{#code}}<p style="margin-bottom:8px">{{label}}</p>
+    <p style="margin-top:0;padding:16px;border-radius:16px;background:${COLORS.primaryContainer};color:${COLORS.foreground};font-size:30px;font-weight:800;letter-spacing:4px;text-align:center;user-select:all">{{value}}</p>{{/code}}
     {{#links}}<a href="{{url}}" style="display:block;margin:8px 0;padding:16px;border-radius:999px;background:${COLORS.background};color:${COLORS.foreground};font-weight:700;text-align:center;text-decoration:none">{{label}}</a>{{/links}}
     {{#footer}}<p style="margin-bottom:0;font-size:13px">{{.}}</p>{{/footer}}
   </div>

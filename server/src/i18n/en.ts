@@ -47,7 +47,7 @@ export const en = {
     codeHint: 'Don’t have the app yet? Install it, sign in, and enter this invite code:',
     getIosApp: 'Get Palier for iPhone',
     getAndroidApp: 'Get Palier for Android',
-    askOperator: 'To get the app, write to {{operatorName}}: {{operatorEmail}}',
+    askOperator: 'Ask {{operatorName}} for the app',
     promise: 'Free. No password. No ads. No trackers.',
   },
   poster: {

@@ -10,31 +10,36 @@ export const POSTER_TEMPLATE = `<!doctype html>
 <style>
   @page { size: A4; margin: 0 }
   * { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact }
-  body { height: 140vw; padding: 6vw; display: flex; flex-direction: column; justify-content: space-between; color: ${COLORS.foreground}; font: 2.9vw/1.3 Inter, system-ui, sans-serif }
-  header { display: flex; align-items: flex-end; justify-content: space-between; gap: 3vw; padding: 5vw 5vw 0; border-radius: 4vw; background: ${COLORS.primary}; color: ${COLORS.card} }
-  header > div:first-child { padding-bottom: 5vw; overflow-wrap: anywhere }
-  .wordmark { font-size: 4.4vw; font-weight: 800; letter-spacing: -0.04em; color: ${COLORS.accent} }
-  h1 { margin: 1.5vw 0; font-size: 7vw; line-height: 1.08; font-weight: 800; letter-spacing: -0.03em }
-  h1.long { font-size: 4.2vw }
-  .facade { flex: none; padding: 3vw 2.5vw 1.5vw; border-radius: 3.5vw 3.5vw 0 0; background: ${COLORS.facade} }
+  body { height: 140vw; padding: 6vw; display: flex; flex-direction: column; justify-content: space-between; overflow: hidden; color: ${COLORS.foreground}; font: 2.8vw/1.3 Inter, system-ui, sans-serif }
+  header { padding: 5vw 5vw 0; border-radius: 4vw; background: ${COLORS.primary}; color: ${COLORS.card}; overflow-wrap: anywhere }
+  header > div { display: flex; align-items: center; justify-content: space-between; gap: 6vw }
+  .wordmark { font-size: 4.4vw; font-weight: 800; letter-spacing: -0.04em }
+  h1 { margin: 1vw 0 2vw; font-size: 7.4vw; line-height: 1.08; font-weight: 800; letter-spacing: -0.03em }
+  h1.long { font-size: 4.4vw }
+  .facade { flex: none; padding: 2.5vw 2.5vw 1vw; border-radius: 3.5vw 3.5vw 0 0; background: ${COLORS.facade} }
   .facade div { display: flex }
   .facade span { width: 3vw; height: 4.2vw; margin: 1vw; border-radius: 1.5vw 1.5vw 0 0 }
+  main { display: flex; align-items: center; gap: 5vw; padding: 0 1vw }
+  main svg { flex: none; width: 38vw; height: 38vw }
   figure { text-align: center }
-  figure svg { display: block; width: 38vw; height: 38vw; margin: 0 auto 3vw }
-  .code { display: inline-block; margin-top: 1vw; padding: 1vw 5vw; border-radius: 10vw; background: ${COLORS.accent}; font-size: 7vw; font-weight: 800; letter-spacing: 0.1em }
-  ol { padding: 0 3vw; counter-reset: step }
-  li { display: flex; align-items: center; gap: 2.5vw; padding: 1vw 0; counter-increment: step }
+  .code { display: inline-block; margin-top: 1vw; padding: 1.5vw 6vw; border-radius: 10vw; background: ${COLORS.accent}; font-size: 8vw; font-weight: 800; letter-spacing: 0.1em }
+  ol { padding: 0; counter-reset: step }
+  li { display: flex; align-items: center; gap: 2vw; padding: 1.2vw 0; font-size: 2.5vw; counter-increment: step }
   li::before { content: counter(step); flex: none; width: 6vw; border-radius: 50%; background: ${COLORS.primaryContainer}; color: ${COLORS.primary}; font-weight: 800; line-height: 6vw; text-align: center }
   footer { color: ${COLORS.foregroundSecondary}; font-size: 2.1vw; text-align: center }
 </style>
 </head>
 <body>
 <header>
-  <div><p class="wordmark">palier</p><h1 class="{{#isLongName}}long{{/isLongName}}">{{buildingName}}</h1><p>{{tagline}}</p></div>
-  <div class="facade">{{#floors}}<div>{{#windows}}<span style="background:{{.}}"></span>{{/windows}}</div>{{/floors}}</div>
+  <p class="wordmark">palier</p>
+  <h1 class="{{#isLongName}}long{{/isLongName}}">{{buildingName}}</h1>
+  <div>
+    <p>{{tagline}}</p>
+    <div class="facade">{{#floors}}<div>{{#windows}}<span style="background:{{.}}"></span>{{/windows}}</div>{{/floors}}</div>
+  </div>
 </header>
-<figure>{{{qrCodeSvg}}}<figcaption>{{codeLabel}}<br><span class="code">{{code}}</span></figcaption></figure>
-<ol>{{#steps}}<li>{{.}}</li>{{/steps}}</ol>
+<main>{{{qrCodeSvg}}}<ol>{{#steps}}<li>{{.}}</li>{{/steps}}</ol></main>
+<figure>{{codeLabel}}<br><span class="code">{{code}}</span></figure>
 <footer>{{footer}}<br>{{inviteUrl}}</footer>
 </body>
 </html>`;

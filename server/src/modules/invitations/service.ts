@@ -7,18 +7,21 @@ import { getTranslator } from '../../i18n/translator.js';
 import { createMembershipRequiredError } from '../auth/access.js';
 import { POSTER_TEMPLATE } from './poster-template.js';
 
-const LONG_NAME_LENGTH = 30;
+const LONG_NAME_LENGTH = 26;
 
 const formatInviteCode = (code: string) => `${code.slice(0, 4)} ${code.slice(4)}`;
 
 /** Does not look the code up, so the page reveals nothing to someone who guesses codes. */
 export function renderInvitePage(config: Config, language: string, inviteCode: string): string {
   const t = getTranslator(language);
-  const links = compact([
+  const storeLinks = compact([
     config.iosAppUrl && { label: t('invite.getIosApp'), url: config.iosAppUrl },
     config.androidAppUrl && { label: t('invite.getAndroidApp'), url: config.androidAppUrl },
   ]);
-  const { operatorName, operatorEmail } = config;
+  const operatorLink = {
+    label: t('invite.askOperator', { operatorName: config.operatorName }),
+    url: `mailto:${config.operatorEmail}`,
+  };
   return renderDocument({
     language,
     title: t('invite.title'),
@@ -28,11 +31,8 @@ export function renderInvitePage(config: Config, language: string, inviteCode: s
       url: `${config.appLinkBaseUrl}invite/${encodeURIComponent(inviteCode)}`,
     },
     code: { label: t('invite.codeHint'), value: formatInviteCode(inviteCode) },
-    links,
-    footer:
-      links.length > 0
-        ? t('invite.promise')
-        : t('invite.askOperator', { operatorName, operatorEmail }),
+    links: storeLinks.length > 0 ? storeLinks : [operatorLink],
+    footer: t('invite.promise'),
   });
 }
 
