@@ -11,15 +11,16 @@ export interface TextSegment {
 const DIGIT_SEQUENCE_PATTERN = /((?:\+|\b)\d(?:(?:[ \u00A0./-]| ?\(|\) ?)?\d)+\b)/;
 /** Fewer digits would also match dates. */
 const PHONE_NUMBER_PATTERN = /^\+?\d{9,15}$/;
+/** A date followed by an hour, as in "10.03.2026 18:30", has enough digits for a phone number. */
+const LEADING_DATE_PATTERN = /^(\d\d?[./-]\d\d?[./-]20\d\d|20\d\d-\d\d-\d\d)\b/;
 
 function splitPhoneNumbers(text: string): TextSegment[] {
   // With a capture group, split puts the matches at the odd indexes.
   return text.split(DIGIT_SEQUENCE_PATTERN).map((part, index) => {
     const number = part.replace('(0)', '').replace(/[^+\d]/g, '');
-    return {
-      text: part,
-      url: index % 2 === 1 && PHONE_NUMBER_PATTERN.test(number) ? `tel:${number}` : undefined,
-    };
+    const isPhoneNumber =
+      index % 2 === 1 && PHONE_NUMBER_PATTERN.test(number) && !LEADING_DATE_PATTERN.test(part);
+    return { text: part, url: isPhoneNumber ? `tel:${number}` : undefined };
   });
 }
 
