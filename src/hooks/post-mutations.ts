@@ -18,10 +18,14 @@ const chainsByPostId = new Map<string, RequestChain>();
  * Runs the requests for one post in order, so that quick taps cannot overtake each other. After the
  * last one, the server's copy is cached, which also reverts an optimistic change that failed.
  */
-async function runPostRequest(postId: string, sendRequest: () => Promise<Post>): Promise<void> {
+async function runPostRequest(
+  postId: string,
+  sendRequest: () => Promise<Post>,
+  currentPost = findCachedPost(postId),
+): Promise<void> {
   const chain = chainsByPostId.get(postId) ?? {
     lastRequest: Promise.resolve(),
-    confirmedPost: findCachedPost(postId),
+    confirmedPost: currentPost,
   };
   const request = chain.lastRequest.catch(noop).then(sendRequest);
   chain.lastRequest = request;
@@ -36,8 +40,13 @@ async function runPostRequest(postId: string, sendRequest: () => Promise<Post>):
   }
 }
 
-function runOptimistically(expectedPost: Post, sendRequest: () => Promise<Post>): void {
-  runPostRequest(expectedPost.id, sendRequest).catch(showErrorToast);
+/** A failure restores displayedPost, because another cached copy of the post can be older. */
+function runOptimistically(
+  displayedPost: Post,
+  expectedPost: Post,
+  sendRequest: () => Promise<Post>,
+): void {
+  runPostRequest(displayedPost.id, sendRequest, displayedPost).catch(showErrorToast);
   cachePost(expectedPost);
 }
 
@@ -50,14 +59,16 @@ export async function refetchPost(postId: string): Promise<void> {
 
 export function toggleReaction(post: Post): void {
   const sendRequest = post.hasReacted ? postService.removeReaction : postService.addReaction;
-  runOptimistically(applyReaction(post, !post.hasReacted), () => sendRequest(post.id));
+  runOptimistically(post, applyReaction(post, !post.hasReacted), () => sendRequest(post.id));
 }
 
 export const setRsvp = (post: Post, status: RsvpStatus) =>
-  runOptimistically(applyRsvp(post, status), () => postService.setRsvp(post.id, status));
+  runOptimistically(post, applyRsvp(post, status), () => postService.setRsvp(post.id, status));
 
 export const setVote = (post: Post, optionIndex: number) =>
-  runOptimistically(applyVote(post, optionIndex), () => postService.setVote(post.id, optionIndex));
+  runOptimistically(post, applyVote(post, optionIndex), () =>
+    postService.setVote(post.id, optionIndex),
+  );
 
 export const editPost = (id: string, update: PostUpdate) =>
   runPostRequest(id, () => postService.editPost(id, update));
