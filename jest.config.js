@@ -25,7 +25,7 @@ module.exports = {
     createProject('ios', ['**/__tests__/*.test.{ts,tsx}', '!**/*.android.test.ts']),
     // Android repeats only the tests whose result can depend on the platform.
     createProject('android', [
-      '**/__tests__/{screens,native-adapters,native-notifications,*.android}.test.ts',
+      '**/__tests__/{screens,native-adapters,native-notifications,native-sharing,*.android}.test.ts',
     ]),
   ],
 };

@@ -19,7 +19,7 @@ export async function runAction(action: () => unknown): Promise<void> {
 }
 
 export async function pressElement(
-  role: 'button' | 'link' | 'tab' | 'switch',
+  role: 'button' | 'link' | 'tab' | 'switch' | 'radio' | 'checkbox',
   name: string | RegExp,
 ): Promise<void> {
   const element = await screen.findByRole(role, { name });

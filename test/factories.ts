@@ -3,6 +3,7 @@ import type { Page } from '@/api/pagination';
 import type {
   Building,
   Conversation,
+  InfoEntry,
   JoinRequest,
   Me,
   Membership,
@@ -20,6 +21,8 @@ import type { QueuedMessage } from '@/state/message-queue-store';
 
 /** The time at which each test starts: noon in the local time zone. */
 export const NOW = new Date(2026, 2, 10, 12).toISOString();
+export const YESTERDAY = new Date(2026, 2, 9, 18).toISOString();
+export const TOMORROW = new Date(2026, 2, 11, 18).toISOString();
 export const USER_ID = 'user-id';
 export const NEIGHBOR_ID = 'neighbor-id';
 export const CONVERSATION_ID = 'conversation-id';
@@ -156,13 +159,26 @@ export function createJoinRequest(overrides: Partial<JoinRequest> = {}): JoinReq
 export function createPost(overrides: Partial<Post> = {}): Post {
   return {
     id: randomUUID(),
+    kind: 'post',
     author: createNeighbor(),
     text: 'The lift is repaired',
     photos: [],
+    event: null,
+    poll: null,
+    commentCount: 0,
+    reactionCount: 0,
+    hasReacted: false,
     createdAt: NOW,
     editedAt: null,
+    pinnedAt: null,
+    resolvedAt: null,
+    commentsClosedAt: null,
     ...overrides,
   };
+}
+
+export function createInfoEntry(overrides: Partial<InfoEntry> = {}): InfoEntry {
+  return { id: randomUUID(), title: 'Bin days', text: 'Monday and Friday', ...overrides };
 }
 
 /** Defaults to a message from the neighbor. */

@@ -1,4 +1,5 @@
 import type {
+  DateTimePickerProps,
   LocalNotification,
   NotificationAdapter,
   NotificationPermission,
@@ -51,7 +52,13 @@ function createFakeAdapters() {
       setItem: jest.fn(async (key: string, value: string) => void secureItems.set(key, value)),
       removeItem: jest.fn(async (key: string) => void secureItems.delete(key)),
     },
-    sharing: { shareText: jest.fn(async (_text: string) => {}) },
+    sharing: {
+      shareText: jest.fn(async (_text: string) => {}),
+      printPage: jest.fn(async (_html: string) => {}),
+      sharePageAsPdf: jest.fn(async (_html: string) => {}),
+      deleteSharedFiles: jest.fn(),
+    },
+    DateTimePicker: jest.fn((_props: DateTimePickerProps) => null),
     photos: createFakePhotoAdapter(),
     notifications: createFakeNotificationAdapter(),
   } satisfies PlatformAdapters;

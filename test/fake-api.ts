@@ -12,9 +12,9 @@ export type Route = {
 
 type ResponseBody<R extends Route> = R extends `${infer M} ${infer Path extends keyof paths}`
   ? paths[Path][Lowercase<M> & Method] extends {
-      responses: { 200: { content: { 'application/json': infer Body } } };
+      responses: { 200: { content: infer Content } };
     }
-    ? Body
+    ? Content[keyof Content]
     : void
   : never;
 

@@ -30,6 +30,8 @@ beforeEach(async () => {
   resetFakeSocket();
   resetFakeApi();
   fakeApi.setResponse('GET /feed', createPage([]));
+  fakeApi.setResponse('GET /posts/{id}/comments', createPage([]));
+  fakeApi.setResponse('GET /building/info', createPage([]));
   fakeApi.setResponse('GET /conversations', createPage([]));
   fakeApi.setResponse('GET /directory', createPage([]));
   fakeApi.setResponse('GET /members/requests', createPage([]));

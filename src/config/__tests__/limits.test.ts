@@ -1,5 +1,12 @@
 import openApi from '../../../server/openapi.json';
-import { INVITE_CODE_LENGTH, MAX_LENGTH, MAX_POST_PHOTOS, SIGN_IN_CODE_LENGTH } from '../limits';
+import {
+  INVITE_CODE_LENGTH,
+  MAX_LENGTH,
+  MAX_POLL_OPTIONS,
+  MAX_POST_PHOTOS,
+  MIN_POLL_OPTIONS,
+  SIGN_IN_CODE_LENGTH,
+} from '../limits';
 
 const { schemas } = openApi.components;
 
@@ -17,6 +24,12 @@ describe('limits', () => {
       addressLine: schemas.BuildingRequest.properties.addressLine.maxLength,
       postText: schemas.PostRequest.properties.text.maxLength,
       messageText: schemas.MessageRequest.properties.text.maxLength,
+      commentText: schemas.CommentRequest.properties.text.maxLength,
+      eventTitle: schemas.EventRequest.properties.title.maxLength,
+      eventLocation: schemas.EventRequest.properties.location.maxLength,
+      pollOption: schemas.PollRequest.properties.options.items.maxLength,
+      infoTitle: schemas.InfoEntryRequest.properties.title.maxLength,
+      infoText: schemas.InfoEntryRequest.properties.text.maxLength,
       reportReason: schemas.ReportRequest.properties.reason.maxLength,
       searchQuery: searchParameter?.schema.maxLength,
     });
@@ -24,6 +37,13 @@ describe('limits', () => {
 
   it('has the photo count of openapi.json', () => {
     expect(MAX_POST_PHOTOS).toBe(schemas.PostRequest.properties.photoPaths.maxItems);
+  });
+
+  it('has the poll option counts of openapi.json', () => {
+    expect(schemas.PollRequest.properties.options).toMatchObject({
+      minItems: MIN_POLL_OPTIONS,
+      maxItems: MAX_POLL_OPTIONS,
+    });
   });
 
   it('has the invite code length of openapi.json', () => {

@@ -1,5 +1,4 @@
 import * as SecureStore from 'expo-secure-store';
-import { Share } from 'react-native';
 import { nativeAdapters } from '../native-adapters';
 
 jest.mock('expo-secure-store', () => ({
@@ -29,15 +28,5 @@ describe('nativeAdapters.secureStorage', () => {
     await secureStorage.removeItem('key');
 
     expect(SecureStore.deleteItemAsync).toHaveBeenCalledWith('key', expectedOptions);
-  });
-});
-
-describe('nativeAdapters.sharing', () => {
-  it('opens the share sheet with the text', async () => {
-    jest.spyOn(Share, 'share').mockResolvedValueOnce({ action: 'sharedAction' });
-
-    await nativeAdapters.sharing.shareText('Invitation');
-
-    expect(Share.share).toHaveBeenCalledWith({ message: 'Invitation' });
   });
 });

@@ -16,6 +16,7 @@ import {
 } from '../../../test/factories';
 import { fakeApi } from '../../../test/fake-api';
 import { disconnectNetwork, reconnectNetwork } from '../../../test/network';
+import { serveFeed } from '../../../test/posts';
 import { renderApp } from '../../../test/render-app';
 
 const markDeleted = (message: Message): Message => ({ ...message, text: null, deletedAt: NOW });
@@ -48,7 +49,7 @@ describe.each([
   it('shows a new post', async () => {
     await renderApp();
     await suspendUpdates();
-    fakeApi.setResponse('GET /feed', createPage([createPost()]));
+    serveFeed([createPost()]);
 
     await resumeUpdates();
 

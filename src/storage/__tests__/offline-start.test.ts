@@ -13,11 +13,12 @@ import {
 } from '../../../test/factories';
 import { fakeApi } from '../../../test/fake-api';
 import { disconnectNetwork, reconnectNetwork } from '../../../test/network';
+import { serveFeed } from '../../../test/posts';
 import { renderApp, restartApp } from '../../../test/render-app';
 import { serializeStorage } from '../../../test/storage';
 
 beforeEach(async () => {
-  fakeApi.setResponse('GET /feed', createPage([createPost()]));
+  serveFeed([createPost()]);
   fakeApi.setResponse('GET /directory', createPage([createResident()]));
   serveConversation([createMessage()]);
   await renderApp();
@@ -66,7 +67,7 @@ it('keeps no data of a user who signs out during a slow feed request', async () 
   await setAppState('active');
   await runAction(signOut);
   fakeApi.setResponse('GET /me', createMe({ user }));
-  fakeApi.setResponse('GET /feed', createPage([]));
+  serveFeed([]);
   serveConversation([]);
 
   await runAction(() =>

@@ -5,6 +5,10 @@ describe('describePush', () => {
   it.each([
     ['message', '/chats/target-id', 'messages'],
     ['post', '/posts/target-id', 'posts'],
+    ['comment', '/posts/target-id', 'posts'],
+    ['eventReminder', '/posts/target-id', 'posts'],
+    ['eventMoved', '/posts/target-id', 'posts'],
+    ['eventCancelled', '/posts/target-id', 'posts'],
     ['joinRequest', '/building/members', 'building'],
     ['promoted', '/building/members', 'building'],
     ['report', '/building/reports', 'building'],

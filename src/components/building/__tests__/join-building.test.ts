@@ -121,7 +121,7 @@ describe('Invite neighbors', () => {
     await pressButton('Share');
 
     expect(fakeAdapters.sharing.shareText).toHaveBeenCalledWith(
-      'Join Rue Test 12 on Palier with the invite code K7MP 4XRD.',
+      'Join Rue Test 12 on Palier, our building’s private app. The invite code is K7MP 4XRD: https://palier.test/invite/K7MP4XRD',
     );
   });
 });

@@ -19,6 +19,7 @@ import {
 import { fakeAdapters, localPhotoFiles } from '../../../../test/fake-adapters';
 import { fakeApi } from '../../../../test/fake-api';
 import { setPickedPhotos } from '../../../../test/photos';
+import { serveFeed } from '../../../../test/posts';
 import { renderApp, restartApp } from '../../../../test/render-app';
 import { serializeStorage } from '../../../../test/storage';
 
@@ -89,7 +90,7 @@ describe('a removed resident', () => {
   });
 
   it('sees no cached post after a new approval', async () => {
-    fakeApi.setResponse('GET /feed', createPage([createPost({ text: 'Earlier post' })]));
+    serveFeed([createPost({ text: 'Earlier post' })]);
     await renderApp();
     fakeApi.setPending('GET /feed');
     await receiveRemoval();

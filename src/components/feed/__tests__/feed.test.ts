@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { fillField, pressButton, receiveEvent } from '../../../../test/actions';
 import { createNeighbor, createPage, createPost } from '../../../../test/factories';
 import { fakeApi } from '../../../../test/fake-api';
+import { serveFeed } from '../../../../test/posts';
 import { renderApp, restartApp } from '../../../../test/render-app';
 
 describe('Feed', () => {
@@ -10,7 +11,7 @@ describe('Feed', () => {
     { author: { status: 'former' } as const, expectedLabel: 'Former resident, now' },
     { author: { status: 'deleted' } as const, expectedLabel: 'Deleted user, now' },
   ])('shows the author as $expectedLabel', async ({ author, expectedLabel }) => {
-    fakeApi.setResponse('GET /feed', createPage([createPost({ author })]));
+    serveFeed([createPost({ author })]);
 
     await renderApp();
 
@@ -26,11 +27,12 @@ describe('Feed', () => {
   });
 
   it('loads the next page at the end of the list', async () => {
-    fakeApi.setHandler('GET /feed', ({ query }) =>
-      query.cursor === 'page-2'
+    fakeApi.setHandler('GET /feed', ({ query }) => {
+      if (query.filter !== 'all') return createPage([]);
+      return query.cursor === 'page-2'
         ? createPage([createPost({ text: 'Older post' })])
-        : createPage([createPost()], 'page-2'),
-    );
+        : createPage([createPost()], 'page-2');
+    });
 
     await renderApp();
 
@@ -89,7 +91,7 @@ describe('Post composer', () => {
     await pressButton('Publish');
 
     const [firstBody, secondBody] = fakeApi.getBodies('POST /posts');
-    expect(secondBody).toEqual({ id: firstBody?.id, text, photoPaths: [] });
+    expect(secondBody).toEqual({ id: firstBody?.id, kind: 'post', text, photoPaths: [] });
   });
 
   it('keeps the draft after a restart', async () => {

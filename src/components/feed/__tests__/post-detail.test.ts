@@ -12,20 +12,20 @@ import {
   createAdminMe,
   createMe,
   createOwnPerson,
-  createPage,
   createPhoto,
   createPost,
   NOW,
   POST_ID,
 } from '../../../../test/factories';
 import { fakeApi } from '../../../../test/fake-api';
+import { serveFeed } from '../../../../test/posts';
 import { renderApp } from '../../../../test/render-app';
 
 const ownPost = createPost({ id: POST_ID, author: createOwnPerson() });
 const neighborPost = createPost({ id: POST_ID });
 
 async function renderFeed(post: Post, me = createMe()): Promise<void> {
-  fakeApi.setResponse('GET /feed', createPage([post]));
+  serveFeed([post]);
   fakeApi.setResponse('GET /posts/{id}', post);
   await renderApp({ me });
 }
@@ -104,7 +104,7 @@ describe('editing a post', () => {
     await renderFeed(neighborPost);
     fakeApi.setResponse('GET /posts/{id}', { ...neighborPost, text: 'Broken again' });
 
-    await receiveEvent('post:updated', { postId: POST_ID });
+    await receiveEvent('post:updated', { postId: POST_ID, isPinned: false });
 
     expect(screen.getByText('Broken again')).toBeVisible();
   });

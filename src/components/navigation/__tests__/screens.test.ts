@@ -18,6 +18,7 @@ import {
   POST_ID,
 } from '../../../../test/factories';
 import { fakeApi } from '../../../../test/fake-api';
+import { serveFeed } from '../../../../test/posts';
 import { renderApp } from '../../../../test/render-app';
 
 interface ScreenCase {
@@ -89,12 +90,26 @@ const SCREENS: ScreenCase[] = [
     me: createAdminMe(),
     expectedText: 'Admins',
   },
+  { file: 'building/info/index', url: '/building/info', expectedText: 'Nothing here yet' },
+  {
+    file: 'building/info/[entryId]',
+    url: '/building/info/entry-id',
+    me: createAdminMe(),
+    expectedText: 'New entry',
+  },
+  { file: 'invite/[code]', url: '/invite/K7MP4XRD', me: null, expectedText: 'K7MP 4XRD' },
   { file: '(tabs)/index', url: '/', expectedText: 'The lift is repaired' },
   { file: '(tabs)/conversations', url: '/conversations', expectedText: 'Hello' },
   { file: '(tabs)/directory', url: '/directory', expectedText: '1 neighbor' },
   { file: '(tabs)/settings', url: '/settings', expectedText: 'Sign out' },
+  { file: 'posts/search', url: '/posts/search', expectedText: 'Find an earlier post' },
   { file: 'posts/new', url: '/posts/new', expectedText: 'To everyone at Rue Test 12' },
   { file: 'posts/[postId]/index', url: `/posts/${POST_ID}`, expectedText: 'The lift is repaired' },
+  {
+    file: 'posts/[postId]/attendees',
+    url: `/posts/${POST_ID}/attendees`,
+    expectedText: 'Hugo Petit',
+  },
   { file: 'posts/[postId]/edit', url: `/posts/${POST_ID}/edit`, expectedText: 'Save' },
   {
     file: 'photos',
@@ -131,9 +146,10 @@ describe('screens', () => {
     fakeApi.setResponse('POST /auth/link', undefined);
     fakeApi.setError('POST /auth/verify', 410, 'link_expired');
     const post = createPost({ id: POST_ID, photos: [createPhoto(), createPhoto()] });
-    fakeApi.setResponse('GET /feed', createPage([post]));
+    serveFeed([post]);
     fakeApi.setResponse('GET /posts/{id}', post);
     fakeApi.setResponse('GET /directory', createPage([createResident()]));
+    fakeApi.setResponse('GET /posts/{id}/attendees', createPage([createResident()]));
     serveConversation([createMessage()]);
 
     await renderApp({ me, url });

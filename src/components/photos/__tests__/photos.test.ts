@@ -2,16 +2,16 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 import { getListAspectRatio } from '@/components/photos/photo-tile';
 import { pressButton, runAction } from '../../../../test/actions';
-import { createPage, createPhoto, createPost } from '../../../../test/factories';
-import { fakeApi } from '../../../../test/fake-api';
+import { createPhoto, createPost } from '../../../../test/factories';
 import { createImageSource, getImageSources } from '../../../../test/photos';
+import { serveFeed } from '../../../../test/posts';
 import { renderApp } from '../../../../test/render-app';
 
 async function renderFeedWithPhotos(photoCount: number): Promise<void> {
   const photos = range(1, photoCount + 1).map((position) =>
     createPhoto({ path: `${position}.jpg` }),
   );
-  fakeApi.setResponse('GET /feed', createPage([createPost({ photos })]));
+  serveFeed([createPost({ photos })]);
   await renderApp();
 }
 
