@@ -3,7 +3,7 @@ import { setAccessErrorHandlers } from '@/api/http-client';
 import { refetchMe } from '@/hooks/me';
 import { restoreCache } from '@/storage/cache-persistence';
 import { deleteUnusedPhotos } from '@/storage/local-photos';
-import { hydrateStores } from '@/storage/persisted-store';
+import { hydrateStores } from '@/storage/hydrate-stores';
 import { watchDeviceState } from './device-state';
 import { expireSession, restoreSession } from './session';
 

@@ -6,12 +6,8 @@ import type { PushPayload } from '@/api/schema';
 import { getAdapters } from '@/config/runtime';
 import { meService } from '@/services/me-service';
 import { useOverlayStore } from '@/state/overlay-store';
-import { createPersistedStore } from '@/storage/persisted-store';
+import { useInstallationStore } from '@/state/session-store';
 import { describePush } from '@/utils/describe-push';
-
-const useInstallationStore = createPersistedStore<{ id: string | null }>('installation', {
-  id: null,
-});
 
 /** Runs on each connection, so a failed registration is repeated on the next one. */
 export async function registerPushToken(): Promise<void> {

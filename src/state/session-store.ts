@@ -16,6 +16,11 @@ export const useDataOwnerStore = createPersistedStore<{
   membershipId: string | null;
 }>('data-owner', { userId: null, membershipId: null });
 
+/** A random id of this installation, which serves as its push token. */
+export const useInstallationStore = createPersistedStore<{ id: string | null }>('installation', {
+  id: null,
+});
+
 export const getSessionToken = () => useSessionStore.getState().session?.sessionToken;
 export const getUserId = () => useSessionStore.getState().session?.userId;
 export const useUserId = () => useSessionStore((state) => state.session?.userId);
