@@ -4,6 +4,7 @@ import { AccountSection } from '@/components/settings/account-section';
 import { BuildingSection } from '@/components/settings/building-section';
 import { LinkRow } from '@/components/settings/link-row';
 import { NotificationSection } from '@/components/settings/notification-section';
+import { PreferencesSection } from '@/components/settings/preferences-section';
 import { PrivacySection } from '@/components/settings/privacy-section';
 import { Avatar } from '@/components/ui/avatar';
 import { OfflineBanner } from '@/components/ui/banner';
@@ -31,6 +32,7 @@ export default function SettingsScreen() {
         )}
         <BuildingSection />
         <NotificationSection />
+        <PreferencesSection />
         <PrivacySection />
         <AccountSection />
       </ScrollContent>

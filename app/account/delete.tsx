@@ -6,6 +6,7 @@ import { FormTextField } from '@/components/ui/form-text-field';
 import { RowContent } from '@/components/ui/list-row';
 import { FormContent, Screen } from '@/components/ui/screen';
 import { SubmitButton } from '@/components/ui/submit-button';
+import { SwitchRow } from '@/components/ui/switch-row';
 import { useFormSubmit } from '@/hooks/use-form-submit';
 import { deleteAccount } from '@/lifecycle/session';
 import { showToast } from '@/state/overlay-store';
@@ -15,11 +16,14 @@ const CONFIRMATION_WORD = 'DELETE';
 
 export default function DeleteAccountScreen() {
   const { t } = useTranslation();
-  const form = useForm({ defaultValues: { confirmation: '' } });
-  const confirmation = useWatch({ control: form.control, name: 'confirmation' });
+  const form = useForm({ defaultValues: { confirmation: '', shouldDeleteContent: false } });
+  const [confirmation, shouldDeleteContent] = useWatch({
+    control: form.control,
+    name: ['confirmation', 'shouldDeleteContent'],
+  });
   const isConfirmed = confirmation.trim().toUpperCase() === CONFIRMATION_WORD;
   const submission = useFormSubmit(form, async () => {
-    await deleteAccount();
+    await deleteAccount(shouldDeleteContent);
     showToast(t('deleteAccount.done'));
   });
   return (
@@ -43,10 +47,19 @@ export default function DeleteAccountScreen() {
           />
           <RowContent
             icon="chatbubbles"
-            title={t('deleteAccount.content')}
-            subtitle={t('deleteAccount.contentHint')}
+            title={t(shouldDeleteContent ? 'deleteAccount.erasedContent' : 'deleteAccount.content')}
+            subtitle={t(
+              shouldDeleteContent ? 'deleteAccount.erasedContentHint' : 'deleteAccount.contentHint',
+            )}
           />
           <RowContent isDestructive icon="warning" title={t('deleteAccount.irreversible')} />
+        </RowGroup>
+        <RowGroup>
+          <SwitchRow
+            title={t('deleteAccount.deleteContent')}
+            value={shouldDeleteContent}
+            onChange={(value) => form.setValue('shouldDeleteContent', value)}
+          />
         </RowGroup>
         <FormTextField
           control={form.control}

@@ -1,8 +1,10 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { EmailForm } from '@/components/auth/email-form';
 import { SignInHero } from '@/components/auth/sign-in-hero';
+import { Button } from '@/components/ui/button';
 import { ScreenIntro } from '@/components/ui/screen-intro';
 import { useBottomPadding } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
@@ -28,6 +30,13 @@ export default function SignInScreen() {
           <Text variant="caption" color="foreground-tertiary" className="text-center">
             {t('signIn.promise')}
           </Text>
+          <Button
+            isCompact
+            variant="link"
+            className="-mt-2"
+            label={t('privacy.title')}
+            onPress={() => router.navigate('/privacy')}
+          />
         </View>
       </View>
     </KeyboardAwareScrollView>

@@ -9,6 +9,14 @@ export const browserSharing: SharingAdapter = {
   shareText: async (text) => void prompt('Share', text),
   printPage: openPage,
   sharePageAsPdf: openPage,
+  async downloadAndShare(url, headers, fileName) {
+    const response = await fetch(url, { headers });
+    if (!response.ok) throw new Error(`GET ${url} returned status ${response.status}`);
+    const link = document.createElement('a');
+    link.href = URL.createObjectURL(await response.blob());
+    link.download = fileName;
+    link.click();
+  },
   // The preview keeps no copy of a shared file.
   deleteSharedFiles() {},
 };

@@ -3,6 +3,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { reconnectSocket, restartSocket } from '@/api/socket-client';
 import { getApiUrl } from '@/config/runtime';
+import { applyLanguage } from '@/hooks/language';
 import { flushCache } from '@/storage/cache-persistence';
 
 /** Feeds the foreground and network state to the query cache and the socket. */
@@ -28,6 +29,8 @@ export function watchDeviceState(): void {
   focusManager.setEventListener((setFocused) => {
     const subscription = AppState.addEventListener('change', (appState) => {
       setFocused(appState === 'active');
+      // Android does not restart the app when the phone's language changes.
+      void applyLanguage();
       if (appState === 'active') reconnectSocket();
       else void flushCache();
     });

@@ -55,11 +55,11 @@ export async function signOut(): Promise<void> {
   await endSession();
 }
 
-export async function deleteAccount(): Promise<void> {
+export async function deleteAccount(shouldDeleteContent: boolean): Promise<void> {
   // The server closes the socket before it responds, which would look like an expired session.
   stopRealtime();
   try {
-    await meService.deleteAccount();
+    await meService.deleteAccount(shouldDeleteContent);
   } catch (error) {
     const sessionToken = useSessionStore.getState().session?.sessionToken;
     if (sessionToken) startRealtime(sessionToken);

@@ -1,5 +1,6 @@
 import { noop } from 'es-toolkit';
 import { setAccessErrorHandlers } from '@/api/http-client';
+import { applyLanguage } from '@/hooks/language';
 import { refetchMe } from '@/hooks/me';
 import { restoreCache } from '@/storage/cache-persistence';
 import { deleteUnusedPhotos } from '@/storage/local-photos';
@@ -12,6 +13,7 @@ export async function startApp(): Promise<void> {
   setAccessErrorHandlers({ onUnauthenticated: expireSession, onForbidden: refetchMe });
   // The app starts without the cache if that cannot be read.
   await Promise.all([hydrateStores(), restoreCache().catch(noop)]);
+  await applyLanguage();
   watchDeviceState();
   await restoreSession();
   deleteUnusedPhotos();

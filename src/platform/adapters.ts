@@ -11,6 +11,7 @@ export interface SharingAdapter {
   /** html is one A4 page. */
   printPage(html: string): Promise<void>;
   sharePageAsPdf(html: string): Promise<void>;
+  downloadAndShare(url: string, headers: Record<string, string>, fileName: string): Promise<void>;
   /** Deletes the app's copies of the files that it has shared. */
   deleteSharedFiles(): void;
 }

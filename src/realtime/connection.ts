@@ -1,5 +1,6 @@
 import { queryClient } from '@/api/query-client';
 import { closeSocket, openSocket, reconnectSocket } from '@/api/socket-client';
+import { reportLanguage } from '@/hooks/language';
 import { refetchMe } from '@/hooks/me';
 import { useConnectionStore } from '@/state/connection-store';
 import { eventHandlers } from './event-handlers';
@@ -56,6 +57,7 @@ export function startRealtime(sessionToken: string): void {
   socket.on('connect', () => {
     clearOfflineStatus();
     void registerPushToken();
+    void reportLanguage();
     void resynchronize();
   });
 }

@@ -1,9 +1,11 @@
 import { router } from 'expo-router';
 import type { User } from '@/api/schema';
 import { showConfirmation, showMenu } from '@/components/ui/sheets';
+import { deleteOtherSessions, shareExport } from '@/hooks/privacy';
 import { t } from '@/i18n/i18n';
 import { signOut } from '@/lifecycle/session';
 import { useMessageQueueStore } from '@/state/message-queue-store';
+import { showToast } from '@/state/overlay-store';
 
 export function confirmSignOut(): void {
   const unsentCount = useMessageQueueStore.getState().messages.length;
@@ -18,12 +20,36 @@ export function confirmSignOut(): void {
   });
 }
 
+export async function downloadData(): Promise<void> {
+  await shareExport().catch(() => showToast(t('account.exportFailed'), 'error'));
+}
+
+export function confirmOtherSignOut(): void {
+  showConfirmation({
+    title: t('account.signOutOthersTitle'),
+    message: t('account.signOutOthersMessage'),
+    confirmLabel: t('account.signOutOthers'),
+    onConfirm: () => deleteOtherSessions().then(() => showToast(t('account.signedOutOthers'))),
+  });
+}
+
 export function showAccountMenu(user: User): void {
   showMenu(t('account.title'), [
     user.displayName !== null && {
       icon: 'person',
       title: t('profile.edit'),
       onPress: () => router.navigate('/account/profile'),
+    },
+    {
+      icon: 'language',
+      title: t('language.title'),
+      onPress: () => router.navigate('/preferences/language'),
+    },
+    { icon: 'download', title: t('account.export'), onPress: downloadData },
+    {
+      icon: 'shield-checkmark',
+      title: t('privacy.title'),
+      onPress: () => router.navigate('/privacy'),
     },
     { icon: 'log-out', title: t('account.signOut'), subtitle: user.email, onPress: confirmSignOut },
     {

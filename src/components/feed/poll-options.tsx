@@ -3,7 +3,7 @@ import { sumBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Poll, Post } from '@/api/schema';
-import { Icon } from '@/components/ui/icon';
+import { RadioMark } from '@/components/ui/radio-rows';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { setVote } from '@/hooks/post-mutations';
@@ -43,12 +43,7 @@ export function PollOptions({ post, poll }: { post: Post; poll: Poll }) {
               )}
             >
               <View className="flex-row items-center gap-2">
-                {(isSelected || !isClosed) && (
-                  <Icon
-                    name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-                    color={isSelected ? 'link' : 'outline'}
-                  />
-                )}
+                {(isSelected || !isClosed) && <RadioMark isSelected={isSelected} />}
                 <Text variant={isSelected ? 'name' : 'body'} className="flex-1">
                   {label}
                 </Text>

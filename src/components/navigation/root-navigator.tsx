@@ -89,6 +89,8 @@ export function RootNavigator() {
           <Stack.Screen name="auth/verify" />
         </Stack.Protected>
         <Stack.Screen name="invite/[code]" />
+        <Stack.Screen name="preferences/language" />
+        <Stack.Screen name="privacy" />
       </Stack>
       {isSignedIn && <SystemNotifications />}
       {stage === 'approved' && <AppIconBadge />}

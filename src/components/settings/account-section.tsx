@@ -1,5 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { confirmSignOut } from '@/components/account/account-sheets';
+import {
+  confirmOtherSignOut,
+  confirmSignOut,
+  downloadData,
+} from '@/components/account/account-sheets';
 import { ListRow } from '@/components/ui/list-row';
 import { RowSection } from '@/components/ui/section';
 import { showConfirmation } from '@/components/ui/sheets';
@@ -30,6 +34,12 @@ export function AccountSection() {
 
   return (
     <RowSection title={t('account.title')}>
+      <ListRow icon="download" title={t('account.export')} onPress={downloadData} />
+      <ListRow
+        icon="phone-portrait"
+        title={t('account.signOutOthers')}
+        onPress={confirmOtherSignOut}
+      />
       <ListRow icon="log-out" title={t('account.signOut')} onPress={confirmSignOut} />
       <ListRow isDestructive icon="walk" title={t('account.leave')} onPress={confirmLeaving} />
       <LinkRow isDestructive icon="trash" title={t('deleteAccount.title')} href="/account/delete" />

@@ -7,6 +7,7 @@ export function PrivacySection() {
   return (
     <RowSection title={t('settings.privacy')}>
       <LinkRow icon="ban" title={t('blocks.title')} href="/account/blocked" />
+      <LinkRow icon="shield-checkmark" title={t('privacy.title')} href="/privacy" />
     </RowSection>
   );
 }

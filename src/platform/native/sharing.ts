@@ -44,6 +44,11 @@ export const sharing: SharingAdapter = {
     await Sharing.shareAsync(uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
   },
 
+  async downloadAndShare(url, headers, fileName) {
+    const file = await File.downloadFileAsync(url, prepareSharedFile(fileName), { headers });
+    await Sharing.shareAsync(file.uri, { mimeType: file.type });
+  },
+
   deleteSharedFiles() {
     const directory = getShareDirectory();
     if (directory.exists) directory.delete();

@@ -1,0 +1,5 @@
+import { callApi } from '@/api/call-api';
+
+export const privacyService = {
+  getPrivacyNotice: () => callApi('get', '/privacy/notice', {}),
+};
