@@ -1,6 +1,6 @@
 import type { Logger } from 'pino';
 import { z } from 'zod';
-import { isRowPolicyViolation, isUniqueViolation } from './db/errors.js';
+import { isRowPolicyViolation, isStorageFailure, isUniqueViolation } from './db/errors.js';
 import { ApiError } from './errors.js';
 
 /** The shape of the errors that Express and body-parser throw for a malformed request. */
@@ -13,6 +13,10 @@ export function toApiError(error: unknown, logger: Logger): ApiError {
     return new ApiError('forbidden', 'A row policy denied the write');
   if (isUniqueViolation(error)) {
     return new ApiError('id_conflict', 'id belongs to another record', { field: 'id' });
+  }
+  if (isStorageFailure(error)) {
+    logger.error({ error }, 'Storage is unavailable');
+    return new ApiError('storage_unavailable', 'The data directory is full or cannot be written');
   }
 
   const clientError = clientErrorSchema.safeParse(error).data;

@@ -29,6 +29,7 @@ const STATUS_BY_CODE = {
   rate_limited: 429,
   internal_error: 500,
   mail_unavailable: 503,
+  storage_unavailable: 503,
 } as const;
 
 export type ErrorCode = keyof typeof STATUS_BY_CODE;

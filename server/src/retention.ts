@@ -7,4 +7,6 @@ export const RETENTION_MS = {
   idleSession: 180 * DAY_MS,
   unattachedUpload: DAY_MS,
   archivedBuilding: 30 * DAY_MS,
+  /** Enforced by the backup command. */
+  backup: 14 * DAY_MS,
 };

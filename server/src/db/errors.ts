@@ -9,3 +9,11 @@ export function isRowPolicyViolation(error: unknown): boolean {
 export function isUniqueViolation(error: unknown): boolean {
   return hasErrorCode(error, /^SQLITE_CONSTRAINT_(UNIQUE|PRIMARYKEY)$/);
 }
+
+/** Matches a full or failing disk, and a database that another process keeps locked. */
+export function isStorageFailure(error: unknown): boolean {
+  return (
+    hasErrorCode(error, /^SQLITE_(FULL|IOERR|READONLY|CANTOPEN|BUSY)/) ||
+    hasErrorCode(error, /^(ENOSPC|EDQUOT|EFBIG|EROFS|EIO)$/)
+  );
+}
