@@ -18,7 +18,13 @@ export function hasErrorCode(error: unknown, ...codes: ClientErrorCode[]): error
 
 /** Tells whether the same request can succeed later without any change. */
 export function isTransientError(error: unknown): boolean {
-  return hasErrorCode(error, 'network_error', 'internal_error', 'rate_limited');
+  return hasErrorCode(
+    error,
+    'network_error',
+    'internal_error',
+    'rate_limited',
+    'storage_unavailable',
+  );
 }
 
 export function getErrorCode(error: unknown): ClientErrorCode {

@@ -2,7 +2,9 @@
 import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { de } from './de';
 import { en } from './en';
+import { fr } from './fr';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -13,8 +15,9 @@ declare module 'i18next' {
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
-  resources: { en: { translation: en } },
+  resources: { en: { translation: en }, fr: { translation: fr }, de: { translation: de } },
   lng: 'en',
+  fallbackLng: 'en',
   initAsync: false,
   // React Native renders text, not HTML.
   interpolation: { escapeValue: false },

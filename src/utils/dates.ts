@@ -1,4 +1,6 @@
 import dayjs, { type ConfigType } from 'dayjs';
+import 'dayjs/locale/de';
+import 'dayjs/locale/fr';
 import type { en } from '@/i18n/en';
 import { i18n, t } from '@/i18n/i18n';
 
