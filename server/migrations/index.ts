@@ -9,6 +9,7 @@ import * as messageReplies from './007-message-replies.js';
 import * as accountPurge from './008-account-purge.js';
 import * as notifications from './009-notifications.js';
 import * as buildingLife from './010-building-life.js';
+import * as dataRights from './011-data-rights.js';
 
 export interface NamedMigration extends Knex.Migration {
   name: string;
@@ -26,4 +27,5 @@ export const migrations: NamedMigration[] = [
   { name: '008-account-purge', ...accountPurge },
   { name: '009-notifications', ...notifications },
   { name: '010-building-life', ...buildingLife },
+  { name: '011-data-rights', ...dataRights },
 ];

@@ -16,6 +16,9 @@ export const RATE_LIMITS = {
   noticeMailPerBuilding: { points: 10, duration: HOUR_SECONDS },
   uploadPerUser: { points: 200, duration: HOUR_SECONDS },
   reportPerUser: { points: 30, duration: HOUR_SECONDS },
+  exportPerUser: { points: 5, duration: HOUR_SECONDS },
+  deletionLinkPerIp: { points: 30, duration: HOUR_SECONDS },
+  deletionLinkPerEmail: { points: 5, duration: HOUR_SECONDS },
   messagePerUser: { points: 300, duration: 60 },
 };
 

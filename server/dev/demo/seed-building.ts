@@ -34,7 +34,11 @@ async function seedUser(
   await sendSignInLink(context, { email, language: 'en', clientIp: LOOPBACK_ADDRESS });
   const token = findSignInToken(context.sentMails.at(-1)?.text ?? '');
   invariant(token, `The mail to ${email} holds no sign-in token`);
-  const session = await verifySignIn(context, { token }, LOOPBACK_ADDRESS);
+  const session = await verifySignIn(
+    context,
+    { token },
+    { language: 'en', clientIp: LOOPBACK_ADDRESS },
+  );
   await updateProfile(context, session.userId, profile);
   return session;
 }

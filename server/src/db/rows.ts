@@ -1,5 +1,6 @@
 /** Row types. Timestamps are ISO 8601 strings in UTC; boolean columns hold 0 or 1. */
 
+import type { Language } from '../i18n/language.js';
 import type { FeedTables, FeedViews } from './feed-rows.js';
 
 export type Role = 'resident' | 'admin';
@@ -13,6 +14,8 @@ export interface UserRow {
   bio: string | null;
   avatar_path: string | null;
   show_email: number;
+  /** The language of notification mails. */
+  language: Language;
   created_at: string;
   deletion_requested_at: string | null;
   /** When the cleanup job erased the stale copies of a deleted account's row. */
@@ -155,6 +158,7 @@ export interface Tables extends FeedTables {
   users: UserRow;
   sign_in_links: SignInLinkRow;
   sign_in_failures: { email: string; created_at: string };
+  deletion_links: { token_hash: string; user_id: string; created_at: string };
   sessions: SessionRow;
   buildings: BuildingRow;
   memberships: MembershipRow;

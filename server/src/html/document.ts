@@ -7,6 +7,7 @@ export interface DocumentContent {
   language: string;
   title: string;
   paragraphs: string[];
+  sections?: { title: string; paragraphs: string[] }[];
   action?: { label: string; url: string };
   code?: { label: string; value: string };
   links?: { label: string; url: string }[];
@@ -41,6 +42,8 @@ const TEMPLATE = `<!doctype html>
   <div style="padding:24px">
     <h1 style="margin:0 0 12px;color:${COLORS.foreground};font-size:26px;line-height:1.2;font-weight:800">{{title}}</h1>
     {{#paragraphs}}<p style="white-space:pre-line">{{.}}</p>{{/paragraphs}}
+    {{#sections}}<h2 style="margin:28px 0 0;color:${COLORS.foreground};font-size:19px;line-height:1.25;font-weight:800">{{title}}</h2>
+    {{#paragraphs}}<p style="margin:10px 0">{{.}}</p>{{/paragraphs}}{{/sections}}
     {{#action}}<a href="{{url}}" style="display:block;margin:20px 0;padding:16px;border-radius:999px;background:${COLORS.accent};color:${COLORS.onAccent};font-weight:700;text-align:center;text-decoration:none">{{label}}</a>{{/action}}
     {{#code}}<p style="margin-bottom:8px">{{label}}</p>
     <p style="margin-top:0;padding:16px;border-radius:16px;background:${COLORS.primaryContainer};color:${COLORS.foreground};font-size:30px;font-weight:800;letter-spacing:4px;text-align:center;user-select:all">{{value}}</p>{{/code}}

@@ -9,6 +9,7 @@ import { chatRoutes } from './chat/routes.js';
 import { commentRoutes } from './comments/routes.js';
 import { directoryRoutes } from './directory/routes.js';
 import { eventRoutes } from './events/routes.js';
+import { exportRoutes } from './export/routes.js';
 import { healthRoutes } from './health/routes.js';
 import { infoRoutes } from './info/routes.js';
 import { invitationRoutes } from './invitations/routes.js';
@@ -19,6 +20,7 @@ import { notificationRoutes } from './notifications/routes.js';
 import { pageRoutes } from './pages/routes.js';
 import { pollRoutes } from './polls/routes.js';
 import { postRoutes } from './posts/routes.js';
+import { privacyRoutes } from './privacy/routes.js';
 import { reportRoutes } from './reports/routes.js';
 
 /** Every HTTP route, by OpenAPI operationId. */
@@ -41,6 +43,8 @@ export const routes: Record<string, Route> = {
   ...reportRoutes,
   ...notificationRoutes,
   ...accountRoutes,
+  ...exportRoutes,
+  ...privacyRoutes,
   ...pageRoutes,
 };
 

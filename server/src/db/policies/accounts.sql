@@ -11,6 +11,8 @@ CREATE TEMP VIEW sign_in_links AS SELECT * FROM main.sign_in_links WHERE FALSE;
 
 CREATE TEMP VIEW sign_in_failures AS SELECT * FROM main.sign_in_failures WHERE FALSE;
 
+CREATE TEMP VIEW deletion_links AS SELECT * FROM main.deletion_links WHERE FALSE;
+
 CREATE TEMP VIEW sessions AS
   SELECT id, user_id, created_at, last_used_at FROM main.sessions WHERE user_id = current_user_id();
 

@@ -2,22 +2,43 @@ import { getTimestamp, type Clock } from '../../clock.js';
 import type { Context } from '../../context.js';
 import type { SystemTransaction } from '../../db/transaction.js';
 import { announceDeparture, endMembership } from '../memberships/departure.js';
-import { erasePhotos } from './erase-content.js';
+import { erasePhotos, eraseWrittenContent } from './erase-content.js';
+import type { DeletionOptions } from './schemas.js';
 
 /** Erases the account in one transaction. The cleanup job then deletes its photo files. */
-export async function deleteAccount(context: Context, userId: string): Promise<void> {
+export async function deleteAccount(
+  context: Context,
+  userId: string,
+  { content }: DeletionOptions,
+): Promise<void> {
   const { db, clock, realtime } = context;
-  const { departure, sessionIds } = await db.runAsSystem(async (system) => {
+  const { formerNeighborIds, departure, sessionIds } = await db.runAsSystem(async (system) => {
     const result = {
+      formerNeighborIds: await listFormerNeighborIds(system, userId),
       departure: await endMembership(system, clock, userId),
       sessionIds: await system.table('sessions').where({ user_id: userId }).pluck('id'),
     };
+    if (content === 'delete') await eraseWrittenContent(system, clock, userId);
     await erasePhotos(system, clock, userId);
     await erasePersonalData(system, clock, userId);
     return result;
   });
   realtime.disconnectSessions(userId, sessionIds);
   if (departure) announceDeparture(context, departure);
+  realtime.emit(formerNeighborIds, 'members:changed', {});
+}
+
+/** Lists the residents of the user's former buildings, whose apps still show the user's content. */
+function listFormerNeighborIds(system: SystemTransaction, userId: string): Promise<string[]> {
+  const endedMemberships = system
+    .table('memberships')
+    .where({ user_id: userId })
+    .whereIn('status', ['left', 'removed']);
+  return system
+    .table('memberships')
+    .where({ status: 'approved' })
+    .whereIn('building_id', endedMemberships.select('building_id'))
+    .pluck('user_id');
 }
 
 /** The users row stays as an anonymous id, because posts and messages reference it. */

@@ -1,5 +1,6 @@
 import { defineRoute } from '../../http/route.js';
 import { deleteAccount } from './delete-account.js';
+import { deletionOptionsSchema } from './schemas.js';
 
 export const accountRoutes = {
   deleteAccount: defineRoute({
@@ -7,6 +8,7 @@ export const accountRoutes = {
     path: '/me',
     summary: 'Delete the account',
     access: 'user',
-    handle: ({ context, actor }) => deleteAccount(context, actor.userId),
+    query: deletionOptionsSchema,
+    handle: ({ context, actor, query }) => deleteAccount(context, actor.userId, query),
   }),
 };

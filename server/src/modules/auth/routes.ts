@@ -7,7 +7,7 @@ import {
   tokenSchema,
   verifyRequestSchema,
 } from './schemas.js';
-import { deleteSession } from './sessions.js';
+import { deleteOtherSessions, deleteSession } from './sessions.js';
 import { sendSignInLink } from './sign-in-links.js';
 import { verifySignIn } from './verification.js';
 
@@ -43,7 +43,11 @@ export const authRoutes = {
     access: 'public',
     body: verifyRequestSchema,
     result: sessionSchema,
-    handle: ({ context, body, request }) => verifySignIn(context, body, getClientIp(request)),
+    handle: ({ context, body, request }) =>
+      verifySignIn(context, body, {
+        language: getRequestLanguage(request),
+        clientIp: getClientIp(request),
+      }),
   }),
   deleteSession: defineRoute({
     method: 'delete',
@@ -51,5 +55,12 @@ export const authRoutes = {
     summary: 'Sign out',
     access: 'user',
     handle: ({ context, actor }) => deleteSession(context, actor),
+  }),
+  deleteOtherSessions: defineRoute({
+    method: 'delete',
+    path: '/auth/other-sessions',
+    summary: 'Sign out every other device',
+    access: 'user',
+    handle: ({ context, actor }) => deleteOtherSessions(context, actor),
   }),
 };

@@ -72,3 +72,15 @@ export async function deleteSession(
   await db.runAsUser(userId, (trx) => trx.delete('sessions', { id: sessionId }));
   realtime.disconnectSessions(userId, [sessionId]);
 }
+
+export async function deleteOtherSessions(
+  { db, realtime }: Context,
+  { userId, sessionId }: Actor,
+): Promise<void> {
+  const sessionIds = await db.runAsUser(userId, async (trx) => {
+    const ids = await trx.from('sessions').whereNot({ id: sessionId }).pluck('id');
+    for (const id of ids) await trx.delete('sessions', { id });
+    return ids;
+  });
+  realtime.disconnectSessions(userId, sessionIds);
+}

@@ -4,6 +4,7 @@ import type { Context } from '../../context.js';
 import type { SignInLinkRow } from '../../db/rows.js';
 import type { SystemTransaction } from '../../db/transaction.js';
 import { ApiError } from '../../errors.js';
+import type { Language } from '../../i18n/language.js';
 import { RETENTION_MS } from '../../retention.js';
 import { createFieldError } from '../../validation.js';
 import type { Session, VerifyRequest } from './schemas.js';
@@ -12,26 +13,36 @@ import { hashToken } from './tokens.js';
 
 const MAX_CODE_FAILURES = 20;
 
+/** language is stored only if the sign-in creates the account. */
 export async function verifySignIn(
   context: Context,
   { token, email, code }: VerifyRequest,
-  clientIp: string,
+  { language, clientIp }: { language: Language; clientIp: string },
 ): Promise<Session> {
   await context.rateLimiter.consume('verificationPerIp', clientIp);
-  if (token) return verifyToken(context, token);
-  if (email && code) return verifyCode(context, email, code);
+  if (token) return verifyToken(context, token, language);
+  if (email && code) return verifyCode(context, email, code, language);
   throw createFieldError('token', 'is required unless email and code are given');
 }
 
-async function verifyToken({ db, clock }: Context, token: string): Promise<Session> {
+async function verifyToken(
+  { db, clock }: Context,
+  token: string,
+  language: Language,
+): Promise<Session> {
   const session = await db.runAsSystem((system) =>
-    redeemLink(system, clock, { token_hash: hashToken(token) }),
+    redeemLink(system, clock, { token_hash: hashToken(token) }, language),
   );
   if (!session) throw new ApiError('link_expired', 'token is unknown, used or expired');
   return session;
 }
 
-async function verifyCode({ db, clock }: Context, email: string, code: string): Promise<Session> {
+async function verifyCode(
+  { db, clock }: Context,
+  email: string,
+  code: string,
+  language: Language,
+): Promise<Session> {
   const session = await db.runAsSystem(async (system) => {
     const failures = await system
       .table('sign_in_failures')
@@ -44,7 +55,12 @@ async function verifyCode({ db, clock }: Context, email: string, code: string): 
         { field: 'code' },
       );
     }
-    const newSession = await redeemLink(system, clock, { email, code_hash: hashToken(code) });
+    const newSession = await redeemLink(
+      system,
+      clock,
+      { email, code_hash: hashToken(code) },
+      language,
+    );
     if (!newSession)
       await system.insert('sign_in_failures', { email, created_at: getTimestamp(clock) });
     return newSession;
@@ -60,6 +76,7 @@ async function redeemLink(
   system: SystemTransaction,
   clock: Clock,
   criteria: Partial<SignInLinkRow>,
+  language: Language,
 ): Promise<Session | undefined> {
   const link = await system
     .table('sign_in_links')
@@ -73,6 +90,6 @@ async function redeemLink(
   await system.update('sign_in_links', { email }, { consumed_at: now });
   const user = await system.table('users').where({ email }).first();
   const userId = user?.id ?? randomUUID();
-  if (!user) await system.insert('users', { id: userId, email, created_at: now });
+  if (!user) await system.insert('users', { id: userId, email, language, created_at: now });
   return { userId, sessionToken: await createSession(system, clock, userId) };
 }

@@ -1,6 +1,6 @@
 import { defineRoute } from '../../http/route.js';
-import { meSchema, profileRequestSchema } from './schemas.js';
-import { getMe, updateProfile } from './service.js';
+import { languageRequestSchema, meSchema, profileRequestSchema } from './schemas.js';
+import { getMe, setLanguage, updateProfile } from './service.js';
 
 export const meRoutes = {
   getMe: defineRoute({
@@ -19,5 +19,13 @@ export const meRoutes = {
     body: profileRequestSchema,
     result: meSchema,
     handle: ({ context, actor, body }) => updateProfile(context, actor.userId, body),
+  }),
+  setLanguage: defineRoute({
+    method: 'put',
+    path: '/me/language',
+    summary: 'Set the language of notification mails',
+    access: 'user',
+    body: languageRequestSchema,
+    handle: ({ context, actor, body }) => setLanguage(context, actor.userId, body.language),
   }),
 };

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { languageSchema } from '../../i18n/language.js';
 import { createLineSchema, createTextSchema } from '../../validation.js';
 import { buildingSchema } from '../buildings/schemas.js';
 import { mediaPathSchema } from '../media/schemas.js';
@@ -14,6 +15,8 @@ export const profileRequestSchema = z
     avatarPath: mediaPathSchema.nullish(),
   })
   .meta({ id: 'ProfileRequest', description: 'An omitted optional field keeps its value.' });
+
+export const languageRequestSchema = z.object({ language: languageSchema });
 
 const userSchema = z
   .object({

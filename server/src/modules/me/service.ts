@@ -3,6 +3,7 @@ import type { Context } from '../../context.js';
 import type { MembershipRow, UserRow, VisibleBuildingRow } from '../../db/rows.js';
 import type { Transaction } from '../../db/transaction.js';
 import { requireRow } from '../../errors.js';
+import type { Language } from '../../i18n/language.js';
 import { toBuilding } from '../buildings/service.js';
 import { listResidentIds } from '../directory/residents.js';
 import { attachPhotos, markPhotosDeleted } from '../media/attachments.js';
@@ -48,6 +49,14 @@ export async function updateProfile(
   realtime.emit(residentIds, 'members:changed', {});
   await purgeDeletedPhotos(context);
   return me;
+}
+
+export async function setLanguage(
+  { db }: Context,
+  userId: string,
+  language: Language,
+): Promise<void> {
+  await db.runAsUser(userId, (trx) => trx.update('users', { id: userId }, { language }));
 }
 
 async function replaceAvatar(

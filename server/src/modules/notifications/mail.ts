@@ -17,7 +17,7 @@ export async function sendNotificationMail(
   });
   if (!user?.email) return;
 
-  const language = 'en';
+  const { language } = user;
   const t = getTranslator(language);
   await mailer.send(
     renderMail(user.email, {
