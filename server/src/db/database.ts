@@ -6,6 +6,7 @@ import { migrateDatabase } from './migrate.js';
 import { rewriteTables } from './rewrite-tables.js';
 import { installRowPolicies, type Identity } from './row-policies.js';
 import type { Tables } from './rows.js';
+import { runTransaction } from './run-transaction.js';
 import { createTransaction, type SystemTransaction, type Transaction } from './transaction.js';
 
 /**
@@ -29,19 +30,27 @@ export function getDatabasePath(dataDirectory: string): string {
 
 /** Creates or migrates the database in dataDirectory, and opens it under the row policies. */
 export async function openDatabase(dataDirectory: string): Promise<Database> {
-  const filename = getDatabasePath(dataDirectory);
   await mkdir(dataDirectory, { recursive: true, mode: 0o700 });
-  await migrateDatabase(filename);
+  await migrateDatabase(getDatabasePath(dataDirectory));
+  return connectDatabase(dataDirectory);
+}
 
+/** Opens the existing database in dataDirectory under the row policies, without migrating it. */
+export function connectDatabase(dataDirectory: string): Database {
+  const filename = getDatabasePath(dataDirectory);
   const identity: Identity = { userId: null, isSystem: false };
-  const knex = openConnection(filename, (connection) => installRowPolicies(connection, identity));
+  const knex = openConnection(filename, (connection) => {
+    installRowPolicies(connection, identity);
+    // SQLite would block the event loop while it waits for a lock; runTransaction retries instead.
+    connection.pragma('busy_timeout=0');
+  });
   const transactionScope = new AsyncLocalStorage<true>();
 
   const runAsUser: Database['runAsUser'] = async (userId, callback) => {
     if (transactionScope.getStore()) {
       throw new Error('A nested transaction would deadlock the connection; reuse trx');
     }
-    return knex.transaction(async (knexTransaction) => {
+    return runTransaction(knex, async (knexTransaction) => {
       identity.userId = userId;
       try {
         const trx = createTransaction(knexTransaction, identity);

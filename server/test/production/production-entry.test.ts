@@ -3,15 +3,16 @@ import { promisify } from 'node:util';
 import supertest from 'supertest';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { SERVER_DIRECTORY } from '../../dev/production-process.js';
-import { createTestConversation, createTestPost } from '../support/factories.js';
+import { createTestConversation, createTestPost, getMe } from '../support/factories.js';
 import { connectSocket, getReceivedPayloads, sendTestMessage } from '../support/sockets.js';
-import { createNeighbors, signInFromMail, startProductionServer } from './support.js';
+import { createTemporaryDirectory } from '../support/test-server.js';
+import { createNeighbors, runScript, signInFromMail, startProductionServer } from './support.js';
+
+beforeAll(async () => {
+  await promisify(exec)('npm run build', { cwd: SERVER_DIRECTORY });
+});
 
 describe('the production entry', () => {
-  beforeAll(async () => {
-    await promisify(exec)('npm run build', { cwd: SERVER_DIRECTORY });
-  });
-
   it('signs a user in with the link that it sends over SMTP', async () => {
     const server = await startProductionServer();
 
@@ -59,6 +60,14 @@ describe('the production entry', () => {
     );
   });
 
+  it('prints one line and no stack when PORT is in use', async () => {
+    const { port } = await startProductionServer();
+
+    await expect(startProductionServer({ PORT: String(port) })).rejects.toThrow(
+      /exited with code 1.*\n.*address already in use.*\n$/,
+    );
+  });
+
   it('exits with code 0 on SIGTERM while a socket is open', async () => {
     const server = await startProductionServer();
     await connectSocket(await signInFromMail(server, 'user@example.org'));
@@ -81,5 +90,38 @@ describe('the production entry', () => {
       .auth(resident.sessionToken, { type: 'bearer' })
       .expect(200);
     expect(feed.items).toEqual([post]);
+  });
+});
+
+describe('the operator commands', () => {
+  it('backup prints a directory from which a server starts', async () => {
+    const server = await startProductionServer();
+    const user = await signInFromMail(server, 'user@example.org');
+    const outputDirectory = await createTemporaryDirectory();
+
+    const { stdout } = await runScript('backup', [outputDirectory], server.dataDirectory);
+
+    const { url } = await startProductionServer({ DATA_DIRECTORY: stdout.trim() });
+    await supertest(url).get('/me').auth(user.sessionToken, { type: 'bearer' }).expect(200);
+  });
+
+  it('appoint-admin promotes a resident while the server runs', async () => {
+    const server = await startProductionServer();
+    const { resident } = await createNeighbors(server);
+
+    await runScript('appoint-admin', [resident.email.toUpperCase()], server.dataDirectory);
+
+    expect((await getMe(resident)).membership.role).toBe('admin');
+  });
+
+  it.each([
+    { script: 'backup', args: [], message: /^Usage: npm run backup -- <directory>\n$/ },
+    { script: 'appoint-admin', args: ['a', 'b'], message: /^Usage: .* <email>\n$/ },
+    { script: 'appoint-admin', args: ['user'], message: /^user is not an email address\n$/ },
+    { script: 'appoint-admin', args: ['a@example.org'], message: /^DATA_DIRECTORY .* database\n$/ },
+  ])('$script $args prints only $message', async ({ script, args, message }) => {
+    const result = runScript(script, args, await createTemporaryDirectory());
+
+    await expect(result).rejects.toMatchObject({ code: 1, stderr: expect.stringMatching(message) });
   });
 });

@@ -1,8 +1,10 @@
+import { execFile } from 'node:child_process';
+import { promisify } from 'node:util';
 import supertest from 'supertest';
 import { onTestFinished } from 'vitest';
 import { findSignInToken } from '../../dev/inbox/mail-text.js';
 import { startSmtpServer } from '../../dev/inbox/smtp-server.js';
-import { startProductionProcess } from '../../dev/production-process.js';
+import { SERVER_DIRECTORY, startProductionProcess } from '../../dev/production-process.js';
 import type { Mail } from '../../src/mail/mailer.js';
 import { decideRequest, type TestUser } from '../support/factories.js';
 import { createTemporaryDirectory, TEST_ENVIRONMENT } from '../support/test-server.js';
@@ -59,4 +61,16 @@ export async function createNeighbors(server: ProductionServer) {
     .expect(200);
   await decideRequest(admin, membership.id, 'approve').expect(200);
   return { admin, resident };
+}
+
+/** Runs an npm script with DATA_DIRECTORY as its only setting. */
+export function runScript(script: string, args: string[], dataDirectory: string) {
+  return promisify(execFile)(
+    'npm',
+    ['run', '--silent', '--no-update-notifier', script, '--', ...args],
+    {
+      cwd: SERVER_DIRECTORY,
+      env: { PATH: process.env.PATH, DATA_DIRECTORY: dataDirectory },
+    },
+  );
 }
