@@ -11,6 +11,7 @@ import type {
   Person,
   Photo,
   Post,
+  PrivacyNotice,
   PushPayload,
   Report,
   Resident,
@@ -251,5 +252,11 @@ export function createReport(overrides: Partial<Report> = {}): Report {
     snapshotText: 'Mattresses for sale',
     createdAt: NOW,
     ...overrides,
+  };
+}
+
+export function createPrivacyNotice(): PrivacyNotice {
+  return {
+    sections: [{ title: 'Who is responsible', paragraphs: ['Test Operator runs this server.'] }],
   };
 }

@@ -56,6 +56,7 @@ function createFakeAdapters() {
       shareText: jest.fn(async (_text: string) => {}),
       printPage: jest.fn(async (_html: string) => {}),
       sharePageAsPdf: jest.fn(async (_html: string) => {}),
+      downloadAndShare: jest.fn(async () => {}),
       deleteSharedFiles: jest.fn(),
     },
     DateTimePicker: jest.fn((_props: DateTimePickerProps) => null),

@@ -25,6 +25,7 @@ interface RecordedRequest {
   body: Record<string, unknown> | undefined;
   formData: FormData | undefined;
   authorization: unknown;
+  acceptLanguage: unknown;
   /** Emits an upload progress event. fraction ranges from 0 to 1. */
   reportProgress: (fraction: number) => void;
 }
@@ -50,6 +51,7 @@ async function handleRequest(config: InternalAxiosRequestConfig): Promise<AxiosR
     body: typeof config.data === 'string' ? JSON.parse(config.data) : config.data,
     formData: config.data instanceof FormData ? config.data : undefined,
     authorization: config.headers.Authorization,
+    acceptLanguage: config.headers['Accept-Language'],
     reportProgress: (progress) =>
       config.onUploadProgress?.({ progress, loaded: 0, bytes: 0, lengthComputable: true }),
   };

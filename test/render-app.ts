@@ -5,6 +5,7 @@ import { renderRouter } from 'expo-router/testing-library';
 import { queryClient } from '@/api/query-client';
 import type { Me } from '@/api/schema';
 import { setRuntime } from '@/config/runtime';
+import { i18n } from '@/i18n/i18n';
 import { startApp } from '@/lifecycle/start-app';
 import { stopRealtime } from '@/realtime/connection';
 import { runAction } from './actions';
@@ -12,6 +13,7 @@ import { createMe, createPage, createSession, NOW } from './factories';
 import { fakeAdapters, resetFakeAdapters } from './fake-adapters';
 import { abortPendingRequests, fakeApi, resetFakeApi } from './fake-api';
 import { resetFakeSocket } from './fake-socket';
+import { setPhoneLanguages } from './locales';
 import { resetAllStores } from './store-registry';
 
 interface AppOptions {
@@ -26,6 +28,7 @@ configure({ asyncUtilTimeout: 3000 });
 beforeEach(async () => {
   jest.useFakeTimers({ now: new Date(NOW) });
   await AsyncStorage.clear();
+  setPhoneLanguages('en');
   resetFakeAdapters();
   resetFakeSocket();
   resetFakeApi();
@@ -39,6 +42,7 @@ beforeEach(async () => {
   fakeApi.setResponse('GET /blocks', createPage([]));
   fakeApi.setResponse('GET /conversations/{id}/messages', createPage([]));
   fakeApi.setResponse('PUT /me/push-token', undefined);
+  fakeApi.setResponse('PUT /me/language', undefined);
 });
 
 afterEach(terminateApp);
@@ -51,6 +55,7 @@ async function terminateApp(): Promise<void> {
   abortPendingRequests();
   focusManager.setFocused(undefined);
   resetAllStores();
+  await i18n.changeLanguage('en');
   jest.clearAllTimers();
 }
 

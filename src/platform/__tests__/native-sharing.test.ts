@@ -63,6 +63,18 @@ describe('nativeAdapters.sharing', () => {
     expect(sharedFile.exists).toBe(false);
   });
 
+  it('shares the file that it downloaded with the given headers', async () => {
+    const url = 'https://palier.test/me/export';
+    const headers = { Authorization: 'Bearer session-token' };
+    const expectedFile = new File(Paths.cache, 'shared', 'data.zip');
+    jest.spyOn(File, 'downloadFileAsync');
+
+    await sharing.downloadAndShare(url, headers, 'data.zip');
+
+    expect(File.downloadFileAsync).toHaveBeenCalledWith(url, expect.any(File), { headers });
+    expect(Sharing.shareAsync).toHaveBeenCalledWith(expectedFile.uri, expect.anything());
+  });
+
   it('prints the rendered file', async () => {
     await sharing.printPage(html);
 

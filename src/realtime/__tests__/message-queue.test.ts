@@ -183,6 +183,21 @@ describe('the retry delay', () => {
   });
 });
 
+describe('a message answered with storage_unavailable', () => {
+  it('is resent until the server stores it', async () => {
+    fakeSocketServer.setHandler('message:send', () => ({
+      error: { code: 'storage_unavailable', message: 'The disk is full' },
+    }));
+    await enqueueText('Hi');
+    acceptMessages();
+
+    await advanceTime(1000);
+
+    expect(getSentTexts()).toEqual(['Hi', 'Hi']);
+    expect(getQueuedMessages()).toEqual([]);
+  });
+});
+
 describe('a refused message', () => {
   beforeEach(async () => {
     refuseMessages();

@@ -13,6 +13,7 @@ import {
   createPendingMe,
   createPhoto,
   createPost,
+  createPrivacyNotice,
   createResident,
   NEIGHBOR_ID,
   POST_ID,
@@ -123,6 +124,8 @@ const SCREENS: ScreenCase[] = [
   { file: 'account/profile', url: '/account/profile', expectedText: 'Edit profile' },
   { file: 'account/blocked', url: '/account/blocked', expectedText: 'You haven’t blocked anyone.' },
   { file: 'account/delete', url: '/account/delete', expectedText: 'This can’t be undone' },
+  { file: 'preferences/language', url: '/preferences/language', expectedText: 'Français' },
+  { file: 'privacy', url: '/privacy', expectedText: 'Who is responsible' },
   { file: '+not-found', url: '/unknown', expectedText: /doesn’t lead anywhere/ },
 ];
 
@@ -137,7 +140,7 @@ describe('screens', () => {
   it('has a case for each route file in app/', () => {
     const routeFiles = getMockContext('./app')
       .keys()
-      .filter((file) => !file.endsWith('/_layout.tsx'));
+      .filter((file) => !file.endsWith('/_layout.tsx') && file !== './+native-intent.tsx');
 
     expect(SCREENS.map(({ file }) => `./${file}.tsx`).sort()).toEqual(routeFiles.sort());
   });
@@ -150,6 +153,7 @@ describe('screens', () => {
     fakeApi.setResponse('GET /posts/{id}', post);
     fakeApi.setResponse('GET /directory', createPage([createResident()]));
     fakeApi.setResponse('GET /posts/{id}/attendees', createPage([createResident()]));
+    fakeApi.setResponse('GET /privacy/notice', createPrivacyNotice());
     serveConversation([createMessage()]);
 
     await renderApp({ me, url });

@@ -1,5 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { fillField, openRoute, pressButton, receiveEvent } from '../../../../test/actions';
+import {
+  fillField,
+  openRoute,
+  pressButton,
+  pressElement,
+  receiveEvent,
+} from '../../../../test/actions';
 import {
   createMeWithoutBuilding,
   createMeWithoutProfile,
@@ -27,6 +33,32 @@ describe('Delete my account', () => {
     await fillField(CONFIRMATION_LABEL, confirmation);
 
     expect(screen.getByRole('button', { name: 'Delete for good' })).toBeDisabled();
+  });
+
+  it('keeps the content by default', async () => {
+    await renderApp({ url: '/settings' });
+
+    await deleteAccount();
+
+    expect(fakeApi.getRequests('DELETE /me')).toMatchObject([{ query: { content: 'keep' } }]);
+  });
+
+  it('deletes the content when its switch is on', async () => {
+    await renderApp({ url: '/account/delete' });
+    await pressElement('switch', 'Also delete everything I wrote');
+    await fillField(CONFIRMATION_LABEL, 'DELETE');
+
+    await pressButton('Delete for good');
+
+    expect(fakeApi.getRequests('DELETE /me')).toMatchObject([{ query: { content: 'delete' } }]);
+  });
+
+  it('states that the content is erased when its switch is on', async () => {
+    await renderApp({ url: '/account/delete' });
+
+    await pressElement('switch', 'Also delete everything I wrote');
+
+    expect(screen.getByText('What you wrote is erased')).toBeVisible();
   });
 
   it('leaves a resident signed out after a restart', async () => {
