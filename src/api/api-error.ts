@@ -30,3 +30,7 @@ export function isTransientError(error: unknown): boolean {
 export function getErrorCode(error: unknown): ClientErrorCode {
   return error instanceof ApiError ? error.code : 'internal_error';
 }
+
+export function getRetryAfterSeconds(error: unknown): number | undefined {
+  return error instanceof ApiError ? error.details.retryAfterSeconds : undefined;
+}

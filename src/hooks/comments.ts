@@ -1,7 +1,7 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { omit } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
-import { getErrorCode } from '@/api/api-error';
+import { getErrorCode, getRetryAfterSeconds } from '@/api/api-error';
 import { flattenPages, pagingOptions, prependItem, removeItem, type Pages } from '@/api/pagination';
 import { BUILDING_KEY, updateCachedData } from '@/api/query-client';
 import type { Comment } from '@/api/schema';
@@ -54,7 +54,13 @@ export async function sendPendingComment(comment: PendingComment): Promise<void>
   } catch (error) {
     // The socket can have confirmed the comment meanwhile, or a sign-out cleared it.
     if (id in usePendingCommentStore.getState()) {
-      usePendingCommentStore.setState({ [id]: { ...comment, errorCode: getErrorCode(error) } });
+      usePendingCommentStore.setState({
+        [id]: {
+          ...comment,
+          errorCode: getErrorCode(error),
+          retryAfterSeconds: getRetryAfterSeconds(error),
+        },
+      });
     }
   }
   useSendingCommentStore.setState({ [id]: false });

@@ -1,4 +1,4 @@
-import { getErrorCode, hasErrorCode } from '@/api/api-error';
+import { getErrorCode, getRetryAfterSeconds, type ClientErrorCode } from '@/api/api-error';
 import { t } from './i18n';
 
 /** Rounds retryAfterSeconds up, so that a retry after the stated delay is accepted. */
@@ -9,11 +9,13 @@ function getRateLimitText(retryAfterSeconds: number): string {
   return t('rateLimit.hours', { count: Math.ceil(minuteCount / 60) });
 }
 
+export function getErrorCodeText(code: ClientErrorCode, retryAfterSeconds?: number): string {
+  if (code === 'rate_limited' && retryAfterSeconds) return getRateLimitText(retryAfterSeconds);
+  // The second key covers a code that only a newer server knows.
+  return t([`errors.${code}`, 'errors.internal_error']);
+}
+
 /** Returns the cause of error in the user's words. */
 export function getErrorText(error: unknown): string {
-  if (hasErrorCode(error, 'rate_limited') && error.details.retryAfterSeconds) {
-    return getRateLimitText(error.details.retryAfterSeconds);
-  }
-  // The second key covers a code that only a newer server knows.
-  return t([`errors.${getErrorCode(error)}`, 'errors.internal_error']);
+  return getErrorCodeText(getErrorCode(error), getRetryAfterSeconds(error));
 }

@@ -1,5 +1,10 @@
 import { randomUUID } from 'expo-crypto';
-import { ApiError, getErrorCode, hasErrorCode, isTransientError } from '@/api/api-error';
+import {
+  getErrorCode,
+  getRetryAfterSeconds,
+  hasErrorCode,
+  isTransientError,
+} from '@/api/api-error';
 import { isSocketConnected } from '@/api/socket-client';
 import {
   appendQueuedMessage,
@@ -80,7 +85,7 @@ async function flushConversation(conversationId: string): Promise<void> {
 function scheduleRetry(error: unknown): void {
   // While disconnected, the next connect event flushes the queue.
   if (retryTimeout || !isSocketConnected()) return;
-  const retryAfterSeconds = error instanceof ApiError ? error.details.retryAfterSeconds : undefined;
+  const retryAfterSeconds = getRetryAfterSeconds(error);
   retryTimeout = setTimeout(
     flushAllConversations,
     retryAfterSeconds ? retryAfterSeconds * 1000 : retryDelayMs,

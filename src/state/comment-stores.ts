@@ -14,6 +14,7 @@ export interface PendingComment {
   text: string;
   /** The reason to show whenever no request is running, such as after a restart. */
   errorCode: ClientErrorCode;
+  retryAfterSeconds?: number;
 }
 
 /** The comments that the server has not confirmed, by comment id, oldest first. */

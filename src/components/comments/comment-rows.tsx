@@ -77,6 +77,7 @@ export function PendingCommentRow({ comment }: { comment: PendingComment }) {
       {!isSending && (
         <SendFailure
           errorCode={comment.errorCode}
+          retryAfterSeconds={comment.retryAfterSeconds}
           onRetry={() => sendPendingComment(comment)}
           onDiscard={() => discardPendingComment(comment.id)}
         />

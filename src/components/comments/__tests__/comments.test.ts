@@ -63,6 +63,14 @@ describe('a failed comment', () => {
     expect(screen.getByText('Comments are closed.')).toBeVisible();
   });
 
+  it('states the delay of a rate limit', async () => {
+    fakeApi.setError(CREATE_ROUTE, 429, 'rate_limited', { retryAfterSeconds: 30 });
+
+    await sendComment();
+
+    expect(screen.getByText(/Try again in 30 seconds/)).toBeVisible();
+  });
+
   it('is retried with the same id', async () => {
     await sendComment();
     const [firstBody] = fakeApi.getBodies(CREATE_ROUTE);
