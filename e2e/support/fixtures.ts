@@ -40,7 +40,7 @@ function createStorageState({ session }: TestUser) {
 
 function addBannerHandler(page: Page) {
   return page.addLocatorHandler(
-    getButton(page, 'Dismiss notification'),
+    getButton(page, /^(Dismiss notification|Fermer la notification)$/),
     // Unlike click, evaluateAll does not wait for a banner that has closed by its own timeout.
     (locator) => locator.evaluateAll((buttons: HTMLElement[]) => buttons[0]?.click()),
     { noWaitAfter: true },

@@ -4,6 +4,7 @@ import { INBOX_URL } from './addresses';
 interface InboxMail {
   text: string;
   code: string | null;
+  link: string | null;
   previewLink: string | null;
 }
 
@@ -21,7 +22,12 @@ export async function readSignInMail(email: string) {
     throw new Error(`The inbox has no sign-in mail to ${email}`);
 
   const { pathname, search, searchParams } = new URL(mail.previewLink);
-  return { code: mail.code, token: searchParams.get('token'), linkPath: `${pathname}${search}` };
+  return {
+    text: mail.text,
+    code: mail.code,
+    token: searchParams.get('token'),
+    linkPath: `${pathname}${search}`,
+  };
 }
 
 /** Reads the pushes that FakePushSender recorded for userId, newest first. */
