@@ -12,8 +12,9 @@ import { serverEventsSchema } from '../src/realtime/server-events.js';
 
 const toJsonContent = (schema: z.ZodType) => ({ 'application/json': { schema } });
 
-function describeBody({ body, multipartBody }: Route): ZodRequestBody | undefined {
-  if (body) return { required: true, content: toJsonContent(body) };
+function describeBody({ body, isForm, multipartBody }: Route): ZodRequestBody | undefined {
+  const mediaType = isForm ? 'application/x-www-form-urlencoded' : 'application/json';
+  if (body) return { required: true, content: { [mediaType]: { schema: body } } };
   return (
     multipartBody && {
       required: true,

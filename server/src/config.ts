@@ -11,6 +11,10 @@ export interface Config {
   /** Where invited neighbors download the app. */
   iosAppUrl?: string;
   androidAppUrl?: string;
+  /** Identify the builds that may open the https links of publicUrl. */
+  iosAppId?: string;
+  androidPackage?: string;
+  androidCertFingerprints?: string[];
   corsOrigins: string[];
   /** Express's "trust proxy" setting: a hop count, or a list of addresses or subnet names. */
   trustProxy: number | string;
@@ -26,6 +30,17 @@ export function isLoopbackUrl(url: string): boolean {
   return ['localhost', '127.0.0.1', '[::1]'].includes(new URL(url).hostname);
 }
 
+const fingerprintListSchema = z
+  .string()
+  .transform((list) => list.split(',').map((fingerprint) => fingerprint.trim().toUpperCase()))
+  .pipe(
+    z.array(
+      z
+        .string()
+        .regex(/^[\dA-F]{2}(:[\dA-F]{2}){31}$/, 'must be a SHA-256 fingerprint with colons'),
+    ),
+  );
+
 const environmentSchema = z.object({
   PUBLIC_URL: z
     .url({ protocol: /^https?$/, abort: true })
@@ -38,6 +53,15 @@ const environmentSchema = z.object({
   OPERATOR_EMAIL: z.email(),
   IOS_APP_URL: z.httpUrl().optional(),
   ANDROID_APP_URL: z.httpUrl().optional(),
+  IOS_APP_ID: z
+    .string()
+    .regex(/^[A-Z\d]{10}\.[\w.-]+$/, 'must be <team id>.<bundle id>')
+    .optional(),
+  ANDROID_PACKAGE: z
+    .string()
+    .regex(/^\w+(\.\w+)+$/, 'must be an application id')
+    .optional(),
+  ANDROID_CERT_FINGERPRINTS: fingerprintListSchema.optional(),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   DATA_DIRECTORY: z.string().default('data'),
@@ -56,6 +80,9 @@ export function parseConfig(environment: NodeJS.ProcessEnv): Config {
     appLinkBaseUrl: 'palier://',
     iosAppUrl: data.IOS_APP_URL,
     androidAppUrl: data.ANDROID_APP_URL,
+    iosAppId: data.IOS_APP_ID,
+    androidPackage: data.ANDROID_PACKAGE,
+    androidCertFingerprints: data.ANDROID_CERT_FINGERPRINTS,
     corsOrigins: [],
     trustProxy: data.TRUST_PROXY,
     dataDirectory: path.resolve(data.DATA_DIRECTORY),

@@ -2,6 +2,14 @@ import { escape } from 'es-toolkit';
 import Mustache from 'mustache';
 import { COLORS } from './colors.js';
 
+/** A form that posts to the address of its page. */
+interface DocumentForm {
+  emailLabel?: string;
+  token?: string;
+  checkbox?: { name: string; value: string; label: string };
+  submitLabel: string;
+}
+
 /** The content of a mail or of a public page. Every string is plain text. */
 export interface DocumentContent {
   language: string;
@@ -10,6 +18,7 @@ export interface DocumentContent {
   sections?: { title: string; paragraphs: string[] }[];
   action?: { label: string; url: string };
   code?: { label: string; value: string };
+  form?: DocumentForm;
   links?: { label: string; url: string }[];
   footer?: string;
 }
@@ -47,6 +56,12 @@ const TEMPLATE = `<!doctype html>
     {{#action}}<a href="{{url}}" style="display:block;margin:20px 0;padding:16px;border-radius:999px;background:${COLORS.accent};color:${COLORS.onAccent};font-weight:700;text-align:center;text-decoration:none">{{label}}</a>{{/action}}
     {{#code}}<p style="margin-bottom:8px">{{label}}</p>
     <p style="margin-top:0;padding:16px;border-radius:16px;background:${COLORS.primaryContainer};color:${COLORS.foreground};font-size:30px;font-weight:800;letter-spacing:4px;text-align:center;user-select:all">{{value}}</p>{{/code}}
+    {{#form}}<form method="post">
+      {{#emailLabel}}<label style="display:block;color:${COLORS.foreground};font-weight:700">{{.}}<input type="email" name="email" autocomplete="email" maxlength="254" required style="display:block;box-sizing:border-box;width:100%;margin-top:6px;padding:14px 16px;border:1px solid ${COLORS.foregroundSecondary};border-radius:16px;color:inherit;font:inherit;font-weight:400"></label>{{/emailLabel}}
+      {{#token}}<input type="hidden" name="token" value="{{.}}">{{/token}}
+      {{#checkbox}}<label style="display:flex;align-items:center;gap:12px;padding:16px;border-radius:16px;background:${COLORS.primaryContainer};color:${COLORS.foreground};font-weight:700"><input type="checkbox" name="{{name}}" value="{{value}}" style="flex:none;width:24px;height:24px;margin:0;accent-color:${COLORS.primary}">{{label}}</label>{{/checkbox}}
+      <button style="width:100%;margin-top:20px;padding:16px;border:0;border-radius:999px;background:${COLORS.accent};color:${COLORS.onAccent};font:inherit;font-weight:700;cursor:pointer">{{submitLabel}}</button>
+    </form>{{/form}}
     {{#links}}<a href="{{url}}" style="display:block;margin:8px 0;padding:16px;border-radius:999px;background:${COLORS.background};color:${COLORS.foreground};font-weight:700;text-align:center;text-decoration:none">{{label}}</a>{{/links}}
     {{#footer}}<p style="margin-bottom:0;font-size:13px">{{.}}</p>{{/footer}}
   </div>

@@ -1,12 +1,13 @@
 import cors from 'cors';
-import express, { type ErrorRequestHandler, type Express } from 'express';
+import express, { type Express } from 'express';
 import helmet from 'helmet';
 import type { Context } from '../context.js';
-import { toApiError } from '../error-mapping.js';
 import { ApiError } from '../errors.js';
 import { routes } from '../modules/index.js';
+import { createErrorHandler } from './error-handler.js';
 
 export const MAX_JSON_BODY_BYTES = 100_000;
+const MAX_FORM_BODY_BYTES = 2000;
 
 export function createHttpApp(context: Context): Express {
   const { config, logger } = context;
@@ -18,7 +19,10 @@ export function createHttpApp(context: Context): Express {
   app.use(express.json({ limit: MAX_JSON_BODY_BYTES }));
 
   for (const [operationId, route] of Object.entries(routes)) {
-    app[route.method](route.path, async (request, response) => {
+    const expressRoute = app.route(route.path);
+    if (route.isForm)
+      expressRoute[route.method](express.urlencoded({ limit: MAX_FORM_BODY_BYTES }));
+    expressRoute[route.method](async (request, response) => {
       const startTime = performance.now();
       // The URL is not logged, because its query can hold a token or a search term.
       response.on('finish', () => {
@@ -28,22 +32,14 @@ export function createHttpApp(context: Context): Express {
       response.setHeader('Cache-Control', 'no-store');
       await route.handleRequest(context, request, response);
     });
+    const isPublicPage = route.access === 'public' && route.contentType === 'text/html';
+    if (isPublicPage) expressRoute[route.method](createErrorHandler(context, { isPublicPage }));
   }
 
   app.use((request) => {
     throw new ApiError('not_found', `No route matches ${request.method} ${request.path}`);
   });
 
-  const sendError: ErrorRequestHandler = (error: unknown, _request, response, next) => {
-    if (response.headersSent) {
-      next(error);
-      return;
-    }
-    const apiError = toApiError(error, logger);
-    const { retryAfterSeconds } = apiError.details;
-    if (retryAfterSeconds) response.setHeader('Retry-After', retryAfterSeconds);
-    response.status(apiError.status).json(apiError.toResponse());
-  };
-  app.use(sendError);
+  app.use(createErrorHandler(context, { isPublicPage: false }));
   return app;
 }

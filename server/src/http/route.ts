@@ -23,6 +23,8 @@ interface RouteDeclaration<Level extends Access, Params, Query, Body, Result> {
   params?: z.ZodObject & z.ZodType<Params>;
   query?: z.ZodObject & z.ZodType<Query>;
   body?: z.ZodType<Body>;
+  /** True if body comes from an HTML form, and so is URL-encoded. */
+  isForm?: boolean;
   /** Documents the parts of a multipart body, which the handler reads from request itself. */
   multipartBody?: z.ZodType;
   /** The schema of the JSON result. Without it or contentType, the route answers 204. */

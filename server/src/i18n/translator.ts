@@ -1,5 +1,8 @@
 import { createInstance, type TFunction } from 'i18next';
+import { de } from './de.js';
 import { en } from './en.js';
+import { fr } from './fr.js';
+import { DEFAULT_LANGUAGE } from './language.js';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -9,8 +12,8 @@ declare module 'i18next' {
 
 const i18n = createInstance();
 await i18n.init({
-  resources: { en: { translation: en } },
-  fallbackLng: 'en',
+  resources: { en: { translation: en }, fr: { translation: fr }, de: { translation: de } },
+  fallbackLng: DEFAULT_LANGUAGE,
   // Translations are plain text; the HTML templates escape them.
   interpolation: { escapeValue: false },
 });

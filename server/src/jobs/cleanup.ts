@@ -12,6 +12,10 @@ export async function runCleanup(context: Context): Promise<void> {
   await db.runAsSystem(async (system) => {
     await system.table('sign_in_links').where('created_at', '<=', getCutoff('signInLink')).delete();
     await system
+      .table('deletion_links')
+      .where('created_at', '<=', getCutoff('signInLink'))
+      .delete();
+    await system
       .table('sign_in_failures')
       .where('created_at', '<=', getCutoff('signInFailure'))
       .delete();

@@ -1,6 +1,7 @@
 import type { Route } from '../http/route.js';
 import type { ClientEvent } from '../realtime/client-event.js';
 import { accountRoutes } from './account/routes.js';
+import { appLinkRoutes } from './app-links/routes.js';
 import { authRoutes } from './auth/routes.js';
 import { blockRoutes } from './blocks/routes.js';
 import { buildingRoutes } from './buildings/routes.js';
@@ -46,6 +47,7 @@ export const routes: Record<string, Route> = {
   ...exportRoutes,
   ...privacyRoutes,
   ...pageRoutes,
+  ...appLinkRoutes,
 };
 
 /** Every event that clients emit, by event name. */

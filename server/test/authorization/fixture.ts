@@ -1,4 +1,5 @@
 import supertest from 'supertest';
+import { createDeletionToken } from '../support/account.js';
 import {
   createCalendarToken,
   createTestActivity,
@@ -31,9 +32,15 @@ export const CALLERS = [
 
 export type Caller = (typeof CALLERS)[number];
 
+const APP_LINK_ENVIRONMENT = {
+  IOS_APP_ID: 'ABCDE12345.org.example.palier',
+  ANDROID_PACKAGE: 'org.example.palier',
+  ANDROID_CERT_FINGERPRINTS: Array(32).fill('AB').join(':'),
+};
+
 /** Starts a server whose resident has content of each kind, and whose photo post is reported. */
 export async function startServerWithContent() {
-  const fixture = await startServerWithBuilding();
+  const fixture = await startServerWithBuilding(APP_LINK_ENVIRONMENT);
   const { server, building, admin, resident } = fixture;
   const neighbor = await createTestResident(server, building);
   const photoPath = await uploadTestPhoto(resident);
@@ -52,6 +59,7 @@ export async function startServerWithContent() {
     helpRequestId,
     infoEntryId: await createTestInfoEntry(admin),
     calendarToken: await createCalendarToken(neighbor, activity.eventId),
+    deletionToken: await createDeletionToken(server, neighbor.email),
     neighbor,
     applicant,
     photoPath,

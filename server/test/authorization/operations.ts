@@ -72,6 +72,30 @@ export const OPERATION_ROWS: Record<string, OperationRow> = {
     getRequest: ({ token }) => ({ body: { token } }),
   },
   'delete /auth/session': { expected: allowUsers(204) },
+  'delete /auth/other-sessions': { expected: allowUsers(204) },
+  'get /privacy': { expected: allowEveryone(200) },
+  'get /privacy/notice': { expected: allowEveryone(200) },
+  'get /.well-known/apple-app-site-association': { expected: allowEveryone(200) },
+  'get /.well-known/assetlinks.json': { expected: allowEveryone(200) },
+  'get /account/delete': { expected: allowEveryone(200) },
+  'post /account/delete': {
+    expected: allowEveryone(200),
+    getRequest: ({ neighbor }) => ({ body: { email: neighbor.email } }),
+  },
+  'get /account/delete/confirm': {
+    expected: allowEveryone(200),
+    getRequest: ({ deletionToken }) => ({ query: { token: deletionToken } }),
+  },
+  // Neither a login session nor a sign-in token replaces the deletion token.
+  'post /account/delete/confirm': {
+    expected: allowEveryone(410),
+    getRequest: ({ token }) => ({ body: { token } }),
+  },
+  'get /me/export': { expected: allowUsers(200) },
+  'put /me/language': {
+    expected: allowUsers(204),
+    getRequest: () => ({ body: { language: 'fr' } }),
+  },
   'get /me': { expected: allowUsers(200) },
   'delete /me': { expected: allowUsers(204) },
   'put /me/profile': {

@@ -9,6 +9,7 @@ import {
   createTestUser,
   startServerWithBuilding,
 } from '../support/factories.js';
+import { CLIENT_IP, exhaustLimit } from '../support/rate-limits.js';
 import { sendTestMessage } from '../support/sockets.js';
 import { startTestServer, type TestServer } from '../support/test-server.js';
 
@@ -17,19 +18,11 @@ function createLimitEnvironment(rule: keyof typeof RATE_LIMITS, actionCount: num
   return { RATE_LIMIT_MULTIPLIER: String(actionCount / RATE_LIMITS[rule].points) };
 }
 
-async function exhaustLimit(server: TestServer, rule: keyof typeof RATE_LIMITS, key: string) {
-  const { rateLimiter } = server.context;
-  await Promise.allSettled(
-    range(RATE_LIMITS[rule].points).map(() => rateLimiter.consume(rule, key)),
-  );
-}
-
 function postSignInLink(server: TestServer) {
   return server.api.post('/auth/link').send({ email: `${randomUUID()}@example.org` });
 }
 
 const RATE_LIMITED = matchError(429, 'rate_limited', { retryAfterSeconds: expect.any(Number) });
-const CLIENT_IP = '127.0.0.1';
 
 describe('rate limits', () => {
   it('lets 60 residents sign up and join from one IP address', async () => {

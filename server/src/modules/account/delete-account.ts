@@ -52,6 +52,7 @@ async function erasePersonalData(
 
   await system.delete('sign_in_links', { email: user.email });
   await system.delete('sign_in_failures', { email: user.email });
+  await system.delete('deletion_links', { user_id: userId });
   await system.delete('sessions', { user_id: userId });
   await system.delete('notification_prefs', { user_id: userId });
   await system.delete('unread_reminders', { user_id: userId });

@@ -11,4 +11,3 @@ export const deletionLinkRequestSchema = z.object({ email: emailSchema });
 export const deletionConfirmationSchema = tokenSchema.extend(deletionOptionsSchema.shape);
 
 export type DeletionOptions = z.infer<typeof deletionOptionsSchema>;
-export type DeletionConfirmation = z.infer<typeof deletionConfirmationSchema>;

@@ -1,4 +1,4 @@
-import { camelCase, mapKeys } from 'es-toolkit';
+import { toCamelCaseKeys } from 'es-toolkit';
 import { readFile } from 'node:fs/promises';
 import { setImmediate } from 'node:timers/promises';
 import type { Context } from '../../context.js';
@@ -47,7 +47,7 @@ async function* serializeRows(rows: AsyncIterable<object>): AsyncGenerator<strin
   let separator = '';
   yield '[';
   for await (const row of rows) {
-    yield `${separator}\n  ${JSON.stringify(mapKeys(row, (_value, column) => camelCase(column)))}`;
+    yield `${separator}\n  ${JSON.stringify(toCamelCaseKeys(row))}`;
     separator = ',';
   }
   yield '\n]\n';
