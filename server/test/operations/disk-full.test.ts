@@ -1,6 +1,7 @@
 import Sqlite, { type Database as SqliteConnection } from 'better-sqlite3';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it, vi } from 'vitest';
+import { DAY_MS } from '../../src/clock.js';
 import { writePhotoFiles } from '../../src/modules/media/files.js';
 import { startServerWithConversation } from '../support/chat.js';
 import { listFeedIds, publishPost, startServerWithPost } from '../support/content.js';
@@ -50,6 +51,20 @@ describe('a full disk', () => {
     const result = await sendTestMessage(adminSocket, conversationId, { text: LONG_TEXT });
 
     expect(result).toMatchObject(STORAGE_UNAVAILABLE.body);
+  });
+
+  it('serves a read although last_used_at cannot be written', async () => {
+    const { server, resident } = await startServerWithBuilding();
+    const connection = await getConnection(server);
+    connection.function('throw_disk_full', () => {
+      throw DISK_FULL_ERROR;
+    });
+    connection.exec(
+      'CREATE TEMP TRIGGER fail_write BEFORE UPDATE ON main.sessions BEGIN SELECT throw_disk_full(); END',
+    );
+    server.clock.advance(DAY_MS);
+
+    expect((await resident.api.get('/feed')).status).toBe(200);
   });
 
   it('returns 503 for an upload', async () => {

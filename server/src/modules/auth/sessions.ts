@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { getTimestamp, HOUR_MS, type Clock } from '../../clock.js';
 import type { Context } from '../../context.js';
+import { isStorageFailure } from '../../db/errors.js';
 import type { Role } from '../../db/rows.js';
 import type { SystemTransaction } from '../../db/transaction.js';
 import { ApiError } from '../../errors.js';
@@ -41,16 +42,13 @@ export async function authenticate(
   token: string | undefined,
 ): Promise<Actor> {
   if (!token) throw new ApiError('unauthenticated', 'The session token is missing');
-  return db.runAsSystem(async (system) => {
+  const { lastUsedAt, ...actor } = await db.runAsSystem(async (system) => {
     const session = await system
       .table('sessions')
       .where({ token_hash: hashToken(token) })
       .first();
     if (!session || session.last_used_at <= getTimestamp(clock, -RETENTION_MS.idleSession)) {
       throw new ApiError('unauthenticated', 'The session token is unknown or expired');
-    }
-    if (session.last_used_at < getTimestamp(clock, -LAST_USE_RESOLUTION_MS)) {
-      await system.update('sessions', { id: session.id }, { last_used_at: getTimestamp(clock) });
     }
     const membership = await system
       .table('memberships')
@@ -61,8 +59,20 @@ export async function authenticate(
       sessionId: session.id,
       buildingId: membership?.building_id ?? null,
       role: membership?.role ?? null,
+      lastUsedAt: session.last_used_at,
     };
   });
+  if (lastUsedAt < getTimestamp(clock, -LAST_USE_RESOLUTION_MS)) {
+    try {
+      await db.runAsSystem((system) =>
+        system.update('sessions', { id: actor.sessionId }, { last_used_at: getTimestamp(clock) }),
+      );
+    } catch (error) {
+      // Reads must keep working on a full disk.
+      if (!isStorageFailure(error)) throw error;
+    }
+  }
+  return actor;
 }
 
 export async function deleteSession(
