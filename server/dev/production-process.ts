@@ -1,4 +1,5 @@
 import { spawn } from 'node:child_process';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { z } from 'zod';
@@ -9,6 +10,8 @@ const START_TIMEOUT_MS = 20_000;
 
 const listeningEntrySchema = z.object({ msg: z.literal('Listening'), port: z.int(), pid: z.int() });
 type ListeningEntry = z.infer<typeof listeningEntrySchema>;
+
+const packageSchema = z.object({ scripts: z.object({ start: z.string().startsWith('node ') }) });
 
 export interface ProductionProcess {
   pid: number;
@@ -26,14 +29,21 @@ function parseListeningEntry(logLine: string): ListeningEntry | undefined {
   }
 }
 
+/** Returns the flags and the entry file that `npm start` passes to node. */
+function readStartArguments(): string[] {
+  const packageText = readFileSync(path.join(SERVER_DIRECTORY, 'package.json'), 'utf8');
+  return packageSchema.parse(JSON.parse(packageText)).scripts.start.split(/\s+/).slice(1);
+}
+
 /**
  * Starts the output of `npm run build` on loopback, on a free port unless environment sets PORT.
  * The process inherits no variable. Rejects with its stderr if it exits before it listens.
  */
 export async function startProductionProcess(
   environment: NodeJS.ProcessEnv,
+  extraNodeFlags: string[] = [],
 ): Promise<ProductionProcess> {
-  const child = spawn(process.execPath, ['dist/src/main.js'], {
+  const child = spawn(process.execPath, [...extraNodeFlags, ...readStartArguments()], {
     cwd: SERVER_DIRECTORY,
     env: { PORT: '0', ...environment, HOST: LOOPBACK_ADDRESS },
     stdio: ['ignore', 'pipe', 'pipe'],
