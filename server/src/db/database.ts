@@ -1,20 +1,26 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
-import { openConnection } from './connection.js';
+import { openServerConnection } from './connection.js';
+import { createGroupCommit } from './group-commit.js';
 import { migrateDatabase } from './migrate.js';
 import { rewriteTables } from './rewrite-tables.js';
 import { installRowPolicies, type Identity } from './row-policies.js';
 import type { Tables } from './rows.js';
-import { runTransaction } from './run-transaction.js';
+import { cachePreparedStatements } from './statement-cache.js';
+import { createTransactionRunner } from './transaction-runner.js';
 import { createTransaction, type SystemTransaction, type Transaction } from './transaction.js';
+
+type Callback<T> = (trx: Transaction) => Promise<T>;
 
 /**
  * A callback must await nothing but queries, because it holds the only connection. Send mail,
  * process photos and emit events after the returned promise resolves, which is after the commit.
  */
 export interface Database {
-  runAsUser<T>(userId: string | null, callback: (trx: Transaction) => Promise<T>): Promise<T>;
+  runAsUser<T>(userId: string | null, callback: Callback<T>): Promise<T>;
+  /** Like runAsUser, but shares its commit with the other calls made at the same moment. */
+  runAsUserInBatch<T>(userId: string, callback: Callback<T>): Promise<T>;
   /** Opens a transaction that has no current user and bypasses the row policies. */
   runAsSystem<T>(callback: (system: SystemTransaction) => Promise<T>): Promise<T>;
   /** Erases the stale copies of changed and deleted rows. Other queries wait meanwhile. */
@@ -39,36 +45,39 @@ export async function openDatabase(dataDirectory: string): Promise<Database> {
 export function connectDatabase(dataDirectory: string): Database {
   const filename = getDatabasePath(dataDirectory);
   const identity: Identity = { userId: null, isSystem: false };
-  const knex = openConnection(filename, (connection) => {
-    installRowPolicies(connection, identity);
-    // SQLite would block the event loop while it waits for a lock; runTransaction retries instead.
-    connection.pragma('busy_timeout=0');
-  });
+  const { connection, knex } = openServerConnection(filename);
+  installRowPolicies(connection, identity);
+  cachePreparedStatements(connection);
+
+  const trx = createTransaction(knex, connection, identity);
+  const runner = createTransactionRunner(connection);
+  const runInBatch = createGroupCommit(runner);
   const transactionScope = new AsyncLocalStorage<true>();
 
-  const runAsUser: Database['runAsUser'] = async (userId, callback) => {
+  function bindUser<T>(userId: string | null, callback: Callback<T>): () => Promise<T> {
     if (transactionScope.getStore()) {
       throw new Error('A nested transaction would deadlock the connection; reuse trx');
     }
-    return runTransaction(knex, async (knexTransaction) => {
+    return async () => {
       identity.userId = userId;
       try {
-        const trx = createTransaction(knexTransaction, identity);
         return await transactionScope.run(true, callback, trx);
       } finally {
         identity.userId = null;
       }
-    });
-  };
+    };
+  }
+
+  const runAsUser: Database['runAsUser'] = async (userId, callback) =>
+    runner.runTransaction(bindUser(userId, callback));
 
   return {
     runAsUser,
-    runAsSystem: (callback) => runAsUser(null, (trx) => trx.runAsSystem(callback)),
-    // The empty transaction reserves the connection, so that no write competes for the file lock.
-    rewriteTables: (tables) => runAsUser(null, () => rewriteTables(filename, tables)),
-    async truncateWal() {
-      await knex.raw('PRAGMA wal_checkpoint(TRUNCATE)');
-    },
-    close: () => knex.destroy(),
+    runAsUserInBatch: async (userId, callback) => runInBatch(bindUser(userId, callback)),
+    runAsSystem: (callback) => runAsUser(null, () => trx.runAsSystem(callback)),
+    rewriteTables: (tables) => runner.runExclusively(() => rewriteTables(filename, tables)),
+    truncateWal: () =>
+      runner.runExclusively(() => void connection.pragma('wal_checkpoint(TRUNCATE)')),
+    close: () => runner.runExclusively(() => void connection.close()),
   };
 }

@@ -10,7 +10,6 @@ export async function rewriteTables(filename: string, tables: (keyof Tables)[]):
   // Without foreign keys and policy triggers, DELETE clears whole pages and cascades to nothing.
   const knex = openConnection(filename, (connection) => {
     connection.pragma('foreign_keys=OFF');
-    connection.pragma('temp_store=MEMORY');
   });
   try {
     await knex.transaction(async (trx) => {

@@ -1,3 +1,4 @@
+import type { Database as SqliteConnection } from 'better-sqlite3';
 import type { Knex } from 'knex';
 import type { Identity } from './row-policies.js';
 import type { Tables, Views } from './rows.js';
@@ -34,13 +35,21 @@ export interface SystemTransaction extends Transaction {
   table<Name extends keyof Tables>(table: Name): Query<Tables[Name]>;
 }
 
-export function createTransaction(knex: Knex, identity: Identity): Transaction {
-  const queryTable = (table: string) => knex.withSchema('main').from(table);
+export function createTransaction(
+  knex: Knex,
+  connection: SqliteConnection,
+  identity: Identity,
+): Transaction {
+  function createQuery<Row extends object>(source: string | Knex.Raw): Query<Row> {
+    if (!connection.inTransaction) throw new Error('trx was used after its transaction ended');
+    return knex<Row, Row[]>(source).connection(connection);
+  }
+  const queryTable = <Row extends object>(table: string) =>
+    createQuery<Row>(table).withSchema('main');
 
   const trx: Transaction = {
-    from: <Name extends keyof Views>(view: Name) => knex<Views[Name], Views[Name][]>(view),
-    fromSubquery: <Row extends object>(sql: string, bindings: Knex.Value[]) =>
-      knex<Row, Row[]>(knex.raw(`(${sql})`, bindings)),
+    from: createQuery,
+    fromSubquery: (sql, bindings) => createQuery(knex.raw(`(${sql})`, bindings)),
     async insert(table, row) {
       await queryTable(table).insert(row);
     },
@@ -58,8 +67,7 @@ export function createTransaction(knex: Knex, identity: Identity): Transaction {
       try {
         return await callback({
           ...trx,
-          table: <Name extends keyof Tables>(table: Name) =>
-            knex<Tables[Name], Tables[Name][]>(table).withSchema('main'),
+          table: queryTable,
         });
       } finally {
         identity.isSystem = wasSystem;

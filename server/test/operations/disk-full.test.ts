@@ -1,16 +1,15 @@
-import Sqlite, { type Database as SqliteConnection } from 'better-sqlite3';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it, vi } from 'vitest';
 import { DAY_MS } from '../../src/clock.js';
 import { writePhotoFiles } from '../../src/modules/media/files.js';
 import { startServerWithConversation } from '../support/chat.js';
+import { getConnection } from '../support/connection.js';
 import { listFeedIds, publishPost, startServerWithPost } from '../support/content.js';
 import { matchError } from '../support/errors.js';
 import { startServerWithBuilding } from '../support/factories.js';
 import { fetchAllPages } from '../support/pages.js';
 import { createTestImage, uploadFile } from '../support/photos.js';
 import { sendTestMessage } from '../support/sockets.js';
-import { listRows } from '../support/storage.js';
 import type { TestServer } from '../support/test-server.js';
 import { DISK_FULL_ERROR } from './support.js';
 
@@ -19,14 +18,6 @@ vi.mock('../../src/modules/media/files.js', { spy: true });
 const STORAGE_UNAVAILABLE = matchError(503, 'storage_unavailable');
 /** Exceeds one database page, so that storing it grows the file. */
 const LONG_TEXT = '🏠'.repeat(2000);
-
-async function getConnection(server: TestServer) {
-  const prepare = vi.spyOn(Sqlite.prototype, 'prepare');
-  await listRows(server, 'users');
-  const connection = prepare.mock.contexts.at(-1) as SqliteConnection;
-  prepare.mockRestore();
-  return connection;
-}
 
 /** Makes each write that grows the database fail with SQLITE_FULL, until freeSpace is called. */
 async function fillDatabase(server: TestServer) {

@@ -1,5 +1,5 @@
-import Sqlite from 'better-sqlite3';
 import { describe, expect, it, vi } from 'vitest';
+import { getConnection } from '../support/connection.js';
 import { createTestActivity, listFeedIds, POST_VARIANTS } from '../support/content.js';
 import {
   createTestPost,
@@ -8,10 +8,11 @@ import {
   type TestUser,
 } from '../support/factories.js';
 import { uploadTestPhoto } from '../support/photos.js';
+import type { TestServer } from '../support/test-server.js';
 
 /** Knex prepares one statement per query. */
-async function countFeedQueries(user: TestUser, filter: string) {
-  const prepare = vi.spyOn(Sqlite.prototype, 'prepare');
+async function countFeedQueries(server: TestServer, user: TestUser, filter: string) {
+  const prepare = vi.spyOn(await getConnection(server), 'prepare');
   await listFeedIds(user, { filter });
   const queryCount = prepare.mock.calls.length;
   prepare.mockRestore();
@@ -24,7 +25,7 @@ describe('GET /feed', () => {
     async (filter) => {
       const { server, building, admin } = await startServerWithBuilding();
       await server.context.tasks.waitUntilIdle();
-      const expectedQueryCount = await countFeedQueries(admin, filter);
+      const expectedQueryCount = await countFeedQueries(server, admin, filter);
       for (const fields of POST_VARIANTS) {
         const author = await createTestResident(server, building);
         await createTestPost(author, fields);
@@ -33,7 +34,7 @@ describe('GET /feed', () => {
       }
       await server.context.tasks.waitUntilIdle();
 
-      const queryCount = await countFeedQueries(admin, filter);
+      const queryCount = await countFeedQueries(server, admin, filter);
 
       expect(queryCount).toBeGreaterThan(0);
       expect(queryCount).toBe(expectedQueryCount);

@@ -25,7 +25,7 @@ export async function sendMessage(
 ): Promise<Message> {
   const { db, clock, realtime, rateLimiter } = context;
   await rateLimiter.consume('messagePerUser', senderId);
-  const { message, delivery } = await db.runAsUser(senderId, (trx) =>
+  const { message, delivery } = await db.runAsUserInBatch(senderId, (trx) =>
     storeMessage(trx, clock, senderId, request),
   );
 
