@@ -1,6 +1,7 @@
 import { infiniteQueryOptions, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import {
   flattenPages,
+  keepFirstPage,
   mapPages,
   pagingOptions,
   prependItem,
@@ -31,6 +32,11 @@ export const useMessagesQuery = (conversationId: string) =>
   useInfiniteQuery(getHistoryOptions(conversationId));
 export const prefetchMessages = (conversationId: string) =>
   queryClient.prefetchInfiniteQuery(getHistoryOptions(conversationId));
+
+/** Each cached page slows the next opening of the chat, and adds a request to each refetch. */
+export function evictEarlierMessages(conversationId: string): void {
+  updateCachedData<Pages<Message>>(getMessagesKey(conversationId), keepFirstPage);
+}
 
 export function cacheNewMessage(message: Message): void {
   updateCachedData<Pages<Message>>(getMessagesKey(message.conversationId), (pages) =>

@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import type { ClientErrorCode } from '@/api/api-error';
 import type { Message, Photo } from '@/api/schema';
 import type { LocalPhoto } from '@/state/draft-stores';
@@ -62,6 +61,11 @@ function mergeMessages({
   return [...stored, ...queued];
 }
 
+/** Runs for each loaded message whenever the chat changes, where dayjs's isSame is too slow. */
+function isSameDay(earlier: ChatMessage, later: ChatMessage): boolean {
+  return new Date(earlier.createdAt).toDateString() === new Date(later.createdAt).toDateString();
+}
+
 function isSameGroup(earlier: ChatMessage | undefined, later: ChatMessage | undefined): boolean {
   if (!earlier || !later || earlier.isOwn !== later.isOwn) return false;
   return Date.parse(later.createdAt) - Date.parse(earlier.createdAt) < GROUP_INTERVAL_MS;
@@ -83,7 +87,7 @@ export function buildChatRows(content: ChatContent): ChatRow[] {
     const next = chatMessages[index + 1];
     return {
       ...message,
-      startsDay: !previous || !dayjs(previous.createdAt).isSame(message.createdAt, 'day'),
+      startsDay: !previous || !isSameDay(previous, message),
       startsUnread: message.id === firstUnreadId,
       continuesPrevious: isSameGroup(previous, message),
       continuesInNext: isSameGroup(message, next),

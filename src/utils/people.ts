@@ -1,5 +1,5 @@
 import type { Person, Resident } from '@/api/schema';
-import { i18n, t } from '@/i18n/i18n';
+import { t } from '@/i18n/i18n';
 import { foldWords } from './text';
 
 /** Returns the profile of person, or undefined if person is no longer a resident. */
@@ -19,15 +19,31 @@ export function getInitials(displayName: string): string {
     .toUpperCase();
 }
 
+interface SearchEntry {
+  resident: Resident;
+  name: string;
+  apartment: string;
+}
+
+/** Sorts residents by name and folds their text, so that a keystroke repeats neither. */
+export function buildSearchIndex(residents: Resident[], language: string): SearchEntry[] {
+  const collator = new Intl.Collator(language);
+  return [...residents]
+    .sort((first, second) => collator.compare(first.displayName, second.displayName))
+    .map((resident) => ({
+      resident,
+      name: foldWords(resident.displayName).join(''),
+      apartment: foldWords(resident.apartmentLabel).join(''),
+    }));
+}
+
 /** A resident matches if the apartment contains query, or the name contains each of its words. */
-export function searchResidents(residents: Resident[], query: string): Resident[] {
+export function searchResidents(searchIndex: SearchEntry[], query: string): Resident[] {
   const words = foldWords(query);
-  const collator = new Intl.Collator(i18n.language);
-  return residents
-    .filter((resident) => {
-      const name = foldWords(resident.displayName).join('');
-      const apartment = foldWords(resident.apartmentLabel).join('');
-      return apartment.includes(words.join('')) || words.every((word) => name.includes(word));
-    })
-    .sort((first, second) => collator.compare(first.displayName, second.displayName));
+  return searchIndex
+    .filter(
+      ({ name, apartment }) =>
+        apartment.includes(words.join('')) || words.every((word) => name.includes(word)),
+    )
+    .map(({ resident }) => resident);
 }

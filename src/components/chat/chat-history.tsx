@@ -1,8 +1,9 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Conversation, Message } from '@/api/schema';
 import { EmptyState } from '@/components/ui/empty-state';
 import { QueryContent } from '@/components/ui/query-content';
-import { useMessagesQuery } from '@/hooks/messages';
+import { evictEarlierMessages, useMessagesQuery } from '@/hooks/messages';
 import { useChatRows } from '@/hooks/use-chat-rows';
 import { useMarkRead } from '@/hooks/use-mark-read';
 import { getPersonName } from '@/utils/people';
@@ -18,6 +19,10 @@ export function ChatHistory({ conversation }: { conversation: Conversation }) {
   const rows = useChatRows(conversation, messages);
   const name = getPersonName(conversation.neighbor);
   useMarkRead(conversation, messages);
+
+  useEffect(() => {
+    return () => evictEarlierMessages(conversation.id);
+  }, [conversation.id]);
 
   // Queued messages are shown even while the history cannot be loaded.
   if (rows.length > 0) return <MessageList rows={rows} query={query} neighborName={name} />;

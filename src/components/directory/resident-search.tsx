@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -8,7 +8,7 @@ import { QueryContent } from '@/components/ui/query-content';
 import { SearchField } from '@/components/ui/search-field';
 import { RowsSkeleton } from '@/components/ui/skeleton';
 import { useResidentsQuery } from '@/hooks/members';
-import { searchResidents } from '@/utils/people';
+import { buildSearchIndex, searchResidents } from '@/utils/people';
 import { ResidentRow } from './resident-row';
 
 interface ResidentSearchProps {
@@ -18,9 +18,13 @@ interface ResidentSearchProps {
 }
 
 export function ResidentSearch({ excludedUserId, onSelect }: ResidentSearchProps) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const query = useResidentsQuery();
+  const searchIndex = useMemo(
+    () => buildSearchIndex(query.data ?? [], i18n.language),
+    [query.data, i18n.language],
+  );
   const isSearching = searchText.trim() !== '';
 
   const noResults = (
@@ -44,9 +48,9 @@ export function ResidentSearch({ excludedUserId, onSelect }: ResidentSearchProps
     <>
       <SearchField label={t('directory.search')} value={searchText} onChangeText={setSearchText} />
       <QueryContent query={query} skeleton={<RowsSkeleton />}>
-        {(residents) => (
+        {() => (
           <RowList
-            data={searchResidents(residents, searchText).filter(
+            data={searchResidents(searchIndex, searchText).filter(
               ({ userId }) => userId !== excludedUserId,
             )}
             keyExtractor={(resident) => resident.userId}
