@@ -111,6 +111,10 @@ export const fakeApi = {
     return requests.filter((request) => matchesRoute(request, route));
   },
 
+  countRequests(): number {
+    return requests.length;
+  },
+
   getPaths(route: Route): string[] {
     return fakeApi.getRequests(route).map((request) => request.path);
   },
