@@ -1,4 +1,4 @@
-// Exports the iOS and Android bundles, prints their sizes, and fails if they hold development code.
+// Exports the iOS and Android bundles, and fails if they are too large or hold development code.
 import { sumBy, uniq } from 'es-toolkit';
 import { execFileSync } from 'node:child_process';
 import { mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
@@ -10,6 +10,8 @@ const PLATFORMS = ['ios', 'android'] as const;
 // A source map names each module by its path from ROOT_DIRECTORY, with a leading slash.
 const DEVELOPMENT_MODULE_PATTERN = /^\/(server\/)?(dev|test|e2e)\/|^\/(app|src)\/.*__tests__\//;
 const REQUIRED_MODULE = '/src/create-app.tsx';
+const MAX_BUNDLE_MEGABYTES = 6;
+const MAX_ASSET_MEGABYTES = 3;
 
 type Platform = (typeof PLATFORMS)[number];
 
@@ -21,9 +23,11 @@ function readJson<Content>(filePath: string): Content {
   return JSON.parse(readFileSync(filePath, 'utf8')) as Content;
 }
 
-function formatTotalSize(filePaths: string[]): string {
-  const byteCount = sumBy(filePaths, (filePath) => statSync(filePath).size);
-  return `${(byteCount / 1_000_000).toFixed(2)} MB`;
+function checkTotalSize(label: string, filePaths: string[], maxMegabytes: number): void {
+  const megabytes = sumBy(filePaths, (filePath) => statSync(filePath).size) / 1_000_000;
+  const summary = `${label}: ${megabytes.toFixed(2)} MB; the maximum is ${maxMegabytes} MB`;
+  if (megabytes > maxMegabytes) throw new Error(summary);
+  console.log(summary);
 }
 
 function exportBundles(outputDirectory: string, cacheDirectory: string): void {
@@ -65,9 +69,8 @@ function checkBundle(outputDirectory: string, platform: Platform): void {
   const assetPaths = uniq(assets.map((asset) => path.join(outputDirectory, asset.path)));
 
   checkSourceMap(`${bundlePath}.map`);
-  console.log(
-    `${platform}: bundle ${formatTotalSize([bundlePath])}, ${assetPaths.length} assets ${formatTotalSize(assetPaths)}`,
-  );
+  checkTotalSize(`${platform} bundle`, [bundlePath], MAX_BUNDLE_MEGABYTES);
+  checkTotalSize(`${platform} assets`, assetPaths, MAX_ASSET_MEGABYTES);
 }
 
 const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'palier-bundles-'));
