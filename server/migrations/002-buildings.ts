@@ -25,7 +25,7 @@ export async function up(knex: Knex): Promise<void> {
     table.text('decided_by').references('users.id');
     table.integer('is_latest').notNullable().defaultTo(1);
     table.index(['user_id', 'status', 'building_id']);
-    table.index(['building_id', 'status', 'search_name', 'user_id']);
+    table.index(['building_id', 'status', 'search_name', 'user_id', 'search_apartment']);
     table.unique(['user_id'], {
       indexName: 'memberships_one_open_per_user',
       predicate: knex.whereRaw("status IN ('pending', 'approved')"),

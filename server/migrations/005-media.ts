@@ -13,8 +13,11 @@ export async function up(knex: Knex): Promise<void> {
     table.integer('height').notNullable();
     table.text('color').notNullable();
     table.text('created_at').notNullable();
-    table.text('attached_at').index();
-    table.text('deleted_at').index();
+    table.text('attached_at');
+    table.text('deleted_at');
+    // Partial, or the planner would use them for "deleted_at IS NULL" and scan every photo.
+    table.index('created_at', 'media_unattached', { predicate: knex.whereNull('attached_at') });
+    table.index('deleted_at', 'media_deleted', { predicate: knex.whereNotNull('deleted_at') });
   });
   await knex.raw('ALTER TABLE messages ADD COLUMN photo_path text');
 }

@@ -29,14 +29,17 @@ export async function up(knex: Knex): Promise<void> {
     'CREATE INDEX posts_pinned ON posts (building_id, pinned_at) WHERE pinned_at IS NOT NULL',
   );
 
+  await knex.raw('CREATE INDEX posts_by_kind ON posts (building_id, kind)');
+
   await knex.schema.createTable('comments', (table) => {
     table.increments('sequence');
     table.text('id').notNullable().unique();
-    addPostReference(table).index();
+    addPostReference(table);
     table.text('author_id').notNullable().references('users.id').index();
     table.text('text').notNullable();
     table.text('created_at').notNullable();
     table.text('deleted_at');
+    table.index(['post_id', 'deleted_at']);
   });
 
   await knex.schema.createTable('reactions', (table) => {
@@ -105,6 +108,7 @@ export async function down(knex: Knex): Promise<void> {
   ];
   for (const table of tables) await knex.schema.dropTable(table);
   await knex.raw('DROP INDEX posts_pinned');
+  await knex.raw('DROP INDEX posts_by_kind');
   for (const name of Object.keys(POST_COLUMNS))
     await knex.raw(`ALTER TABLE posts DROP COLUMN ${name}`);
 }

@@ -19,6 +19,7 @@ import {
 import { BUILDING_KEY, queryClient, updateCachedData } from '@/api/query-client';
 import type { FeedFilter, Post } from '@/api/schema';
 import { postService } from '@/services/post-service';
+import { sortByName } from '@/utils/people';
 
 const FEED_KEY = [BUILDING_KEY, 'feed'];
 const getFeedKey = (filter: FeedFilter | 'search') => [...FEED_KEY, filter];
@@ -70,6 +71,7 @@ export function useAttendeesQuery(postId: string) {
   return useQuery({
     queryKey: getAttendeesKey(postId),
     queryFn: () => fetchAllPages((cursor) => postService.listAttendees(postId, cursor)),
+    select: sortByName,
   });
 }
 

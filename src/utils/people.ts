@@ -1,5 +1,5 @@
 import type { Person, Resident } from '@/api/schema';
-import { t } from '@/i18n/i18n';
+import { i18n, t } from '@/i18n/i18n';
 import { foldWords } from './text';
 
 /** Returns the profile of person, or undefined if person is no longer a resident. */
@@ -27,14 +27,11 @@ interface SearchEntry {
 
 /** Sorts residents by name and folds their text, so that a keystroke repeats neither. */
 export function buildSearchIndex(residents: Resident[], language: string): SearchEntry[] {
-  const collator = new Intl.Collator(language);
-  return [...residents]
-    .sort((first, second) => collator.compare(first.displayName, second.displayName))
-    .map((resident) => ({
-      resident,
-      name: foldWords(resident.displayName).join(''),
-      apartment: foldWords(resident.apartmentLabel).join(''),
-    }));
+  return sortByName(residents, language).map((resident) => ({
+    resident,
+    name: foldWords(resident.displayName).join(''),
+    apartment: foldWords(resident.apartmentLabel).join(''),
+  }));
 }
 
 /** A resident matches if the apartment contains query, or the name contains each of its words. */
@@ -46,4 +43,11 @@ export function searchResidents(searchIndex: SearchEntry[], query: string): Resi
         apartment.includes(words.join('')) || words.every((word) => name.includes(word)),
     )
     .map(({ resident }) => resident);
+}
+
+export function sortByName(residents: Resident[], language = i18n.language): Resident[] {
+  const collator = new Intl.Collator(language);
+  return [...residents].sort((first, second) =>
+    collator.compare(first.displayName, second.displayName),
+  );
 }

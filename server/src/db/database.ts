@@ -1,4 +1,3 @@
-import { AsyncLocalStorage } from 'node:async_hooks';
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import { openServerConnection } from './connection.js';
@@ -52,28 +51,21 @@ export function connectDatabase(dataDirectory: string): Database {
   const trx = createTransaction(knex, connection, identity);
   const runner = createTransactionRunner(connection);
   const runInBatch = createGroupCommit(runner);
-  const transactionScope = new AsyncLocalStorage<true>();
-
-  function bindUser<T>(userId: string | null, callback: Callback<T>): () => Promise<T> {
-    if (transactionScope.getStore()) {
-      throw new Error('A nested transaction would deadlock the connection; reuse trx');
+  async function callAsUser<T>(userId: string | null, callback: Callback<T>): Promise<T> {
+    identity.userId = userId;
+    try {
+      return await callback(trx);
+    } finally {
+      identity.userId = null;
     }
-    return async () => {
-      identity.userId = userId;
-      try {
-        return await transactionScope.run(true, callback, trx);
-      } finally {
-        identity.userId = null;
-      }
-    };
   }
 
-  const runAsUser: Database['runAsUser'] = async (userId, callback) =>
-    runner.runTransaction(bindUser(userId, callback));
+  const runAsUser: Database['runAsUser'] = (userId, callback) =>
+    runner.runTransaction(() => callAsUser(userId, callback));
 
   return {
     runAsUser,
-    runAsUserInBatch: async (userId, callback) => runInBatch(bindUser(userId, callback)),
+    runAsUserInBatch: (userId, callback) => runInBatch(() => callAsUser(userId, callback)),
     runAsSystem: (callback) => runAsUser(null, () => trx.runAsSystem(callback)),
     rewriteTables: (tables) => runner.runExclusively(() => rewriteTables(filename, tables)),
     truncateWal: () =>

@@ -60,7 +60,7 @@ export interface FeedViews {
     reaction_count: number;
     has_reacted: number;
   };
-  events: EventRow & { going_count: number; own_rsvp: RsvpStatus | null };
+  event_summaries: EventRow & { going_count: number; own_rsvp: RsvpStatus | null };
   polls: FeedTables['polls'] & { own_vote: number | null };
   poll_options: FeedTables['poll_options'] & { vote_count: number };
 }

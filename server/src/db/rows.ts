@@ -108,7 +108,6 @@ export interface VisibleConversationRow extends ConversationRow {
 export interface ConversationSummaryRow extends VisibleConversationRow {
   read_sequence: number;
   neighbor_read_sequence: number;
-  last_message_id: string | null;
   unread_count: number;
 }
 
@@ -187,9 +186,10 @@ interface DerivedViews extends FeedViews {
   sessions: Omit<SessionRow, 'token_hash'>;
   buildings: VisibleBuildingRow;
   residents: ResidentRow;
-  attendees: ResidentRow & { post_id: string };
+  attendees: ResidentRow & { post_id: string; attendee_id: string };
   former_residents: { user_id: string; is_deleted: number };
   join_requests: JoinRequestRow;
+  last_messages: MessageRow;
   unread_messages: Pick<MessageRow, 'created_at'>;
   own_open_reports: Pick<ReportRow, 'target_type' | 'target_id'>;
   conversations: VisibleConversationRow;

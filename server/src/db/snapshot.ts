@@ -1,15 +1,28 @@
-import { writeFile } from 'node:fs/promises';
+import Sqlite from 'better-sqlite3';
+import { fdatasyncSync } from 'node:fs';
+import { open } from 'node:fs/promises';
 import { openConnection } from './connection.js';
 import type { MediaRow } from './rows.js';
 
+const PAGES_PER_STEP = 256;
+
 /** Overwrites snapshotFilename with one committed state of the database. Blocks no writer. */
 export async function writeSnapshot(filename: string, snapshotFilename: string): Promise<void> {
-  await writeFile(snapshotFilename, '', { mode: 0o600 });
-  const knex = openConnection(filename);
+  const snapshotFile = await open(snapshotFilename, 'w', 0o600);
+  const source = new Sqlite(filename, { fileMustExist: true });
   try {
-    await knex.raw('VACUUM INTO ?', [snapshotFilename]);
+    // Without an open read transaction, each write of the server would restart the copy.
+    source.exec('BEGIN; SELECT count(*) FROM sqlite_schema');
+    await source.backup(snapshotFilename, {
+      // One large flush at the end would hold up the server's commits on the same disk.
+      progress() {
+        fdatasyncSync(snapshotFile.fd);
+        return PAGES_PER_STEP;
+      },
+    });
   } finally {
-    await knex.destroy();
+    source.close();
+    await snapshotFile.close();
   }
 }
 

@@ -13,7 +13,8 @@ export function cachePreparedStatements(connection: SqliteConnection): void {
   const statements = new LRUCache<string, Statement>({
     maxSize: MAX_TOTAL_SQL_LENGTH,
     sizeCalculation: (_statement, sql) => sql.length,
-    memoMethod: (sql) => prepareStatement(sql),
+    // SQLite prepares a statement again whenever a bare LIMIT parameter is bound.
+    memoMethod: (sql) => prepareStatement(sql.replace(/limit \?$/, 'limit cast(? as integer)')),
   });
   connection.prepare = ((sql) => statements.memo(sql)) as SqliteConnection['prepare'];
 }

@@ -1,5 +1,6 @@
 import type { Database as SqliteConnection } from 'better-sqlite3';
 import { retry } from 'es-toolkit';
+import { setImmediate } from 'node:timers/promises';
 import pLimit from 'p-limit';
 import { isDatabaseBusy } from './errors.js';
 
@@ -36,13 +37,26 @@ export function createTransactionRunner(connection: SqliteConnection): Transacti
     }
   }
 
+  /**
+   * The driver is synchronous, so a transaction ends in the event loop turn in which it began. One
+   * that is still open on the next turn is waiting for the caller.
+   */
+  async function assertNotNested(): Promise<void> {
+    if (connection.inTransaction) await setImmediate();
+    if (connection.inTransaction) {
+      throw new Error('A nested transaction would deadlock the connection; reuse trx');
+    }
+  }
+
   return {
     runExclusively,
-    runTransaction: (callback) =>
-      retry(
+    async runTransaction(callback) {
+      await assertNotNested();
+      return retry(
         () => runExclusively(() => runBetween('BEGIN', 'COMMIT', 'ROLLBACK', callback)),
         BUSY_RETRY,
-      ),
+      );
+    },
     async runSavepoint(callback) {
       // Outside a transaction, RELEASE would commit.
       if (!connection.inTransaction) throw new Error('SQLite has rolled back the transaction');

@@ -15,7 +15,7 @@ export function createHttpApp(context: Context): Express {
   app.set('trust proxy', config.trustProxy);
   app.set('etag', false);
   app.use(helmet());
-  app.use(cors({ origin: config.corsOrigins }));
+  if (config.corsOrigins.length > 0) app.use(cors({ origin: config.corsOrigins }));
   app.use(express.json({ limit: MAX_JSON_BODY_BYTES }));
 
   for (const [operationId, route] of Object.entries(routes)) {

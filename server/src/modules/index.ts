@@ -26,6 +26,8 @@ import { reportRoutes } from './reports/routes.js';
 
 /** Every HTTP route, by OpenAPI operationId. */
 export const routes: Record<string, Route> = {
+  // Express tries routes in order, so the most requested come first.
+  ...chatRoutes,
   ...healthRoutes,
   ...authRoutes,
   ...meRoutes,
@@ -38,7 +40,7 @@ export const routes: Record<string, Route> = {
   ...commentRoutes,
   ...eventRoutes,
   ...pollRoutes,
-  ...chatRoutes,
+
   ...mediaRoutes,
   ...blockRoutes,
   ...reportRoutes,

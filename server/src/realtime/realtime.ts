@@ -1,5 +1,6 @@
 import { Server, type DefaultEventsMap, type Socket } from 'socket.io';
 import type { Actor } from '../modules/auth/sessions.js';
+import { fanOut } from './fan-out.js';
 import type { ServerEvents } from './server-events.js';
 
 /** Holds no membership, which can change while the socket is open. */
@@ -38,8 +39,7 @@ export function createRealtime(): Realtime {
     io,
     getSockets,
     emit(userIds, name, payload) {
-      // io.to([]) would broadcast to every socket.
-      if (userIds.length > 0) io.to(userIds).emit<string>(name, payload);
+      void fanOut(userIds, (batch) => io.to(batch).emit<string>(name, payload));
     },
     disconnectSessions(userId, sessionIds) {
       for (const socket of getSockets(userId)) {

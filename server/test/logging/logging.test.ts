@@ -64,7 +64,7 @@ describe('log', () => {
 
   it('records an unexpected socket error without its message', async () => {
     const { server, adminSocket, conversationId } = await startServerWithConversation();
-    vi.spyOn(server.db, 'runAsUser').mockRejectedValue(new Error('private-value'));
+    vi.spyOn(server.db, 'runAsUserInBatch').mockRejectedValue(new Error('private-value'));
 
     await sendTestMessage(adminSocket, conversationId);
 

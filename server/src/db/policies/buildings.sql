@@ -46,13 +46,14 @@ CREATE TEMP TRIGGER memberships_update_policy BEFORE UPDATE ON main.memberships 
            ('approved', 'approved'), ('approved', 'removed')));
 END;
 
+-- Every membership has a user; LEFT lets SQLite skip the join when no user column is read.
 CREATE TEMP VIEW residents AS
   SELECT membership.id AS membership_id, membership.user_id, membership.role,
          membership.apartment_label, membership.search_name, membership.search_apartment,
          user.display_name, user.bio, user.avatar_path,
          iif(user.show_email, user.email, NULL) AS email
   FROM main.memberships membership
-  JOIN main.users user ON user.id = membership.user_id
+  LEFT JOIN main.users user ON user.id = membership.user_id
   WHERE membership.building_id = (SELECT building_id FROM current_membership)
     AND membership.status = 'approved';
 

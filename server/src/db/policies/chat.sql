@@ -65,9 +65,6 @@ CREATE TEMP VIEW conversation_summaries AS
   SELECT conversation.*,
          coalesce(own_mark.sequence, 0) AS read_sequence,
          coalesce(neighbor_mark.sequence, 0) AS neighbor_read_sequence,
-         (SELECT id FROM main.messages
-          WHERE conversation_id = conversation.id
-            AND sequence = conversation.last_sequence) AS last_message_id,
          (SELECT count(*) FROM main.messages
           WHERE conversation_id = conversation.id AND sequence > coalesce(own_mark.sequence, 0)
             AND sender_id = conversation.neighbor_id AND deleted_at IS NULL) AS unread_count
@@ -77,6 +74,12 @@ CREATE TEMP VIEW conversation_summaries AS
   LEFT JOIN main.read_marks neighbor_mark
     ON neighbor_mark.conversation_id = conversation.id
    AND neighbor_mark.user_id = conversation.neighbor_id;
+
+-- CROSS JOIN fixes the join order, so that the planner never scans a conversation's messages.
+CREATE TEMP VIEW last_messages AS
+  SELECT message.* FROM temp.conversations conversation
+  CROSS JOIN main.messages message
+  WHERE message.conversation_id = conversation.id AND message.sequence = conversation.last_sequence;
 
 CREATE TEMP VIEW unread_messages AS
   SELECT message.created_at FROM conversation_summaries conversation

@@ -28,6 +28,7 @@ CREATE TEMP TRIGGER posts_update_policy BEFORE UPDATE ON main.posts WHEN NOT is_
         IS NOT (OLD.text, OLD.search_text, OLD.edited_at, OLD.resolved_at);
 END;
 
+-- The unary plus makes the planner look posts up by id instead of scanning the building's.
 CREATE TEMP VIEW post_counts AS
   SELECT id AS post_id,
          (SELECT count(*) FROM main.comments
@@ -35,4 +36,5 @@ CREATE TEMP VIEW post_counts AS
          (SELECT count(*) FROM main.reactions WHERE post_id = post.id) AS reaction_count,
          EXISTS (SELECT 1 FROM main.reactions
                  WHERE post_id = post.id AND user_id = current_user_id()) AS has_reacted
-  FROM temp.posts post;
+  FROM main.posts post
+  WHERE +building_id = (SELECT building_id FROM current_membership) AND deleted_at IS NULL;

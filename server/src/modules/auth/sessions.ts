@@ -53,7 +53,7 @@ export async function authenticate(
     const membership = await system
       .table('memberships')
       .where({ user_id: session.user_id, status: 'approved' })
-      .first();
+      .first('building_id', 'role');
     return {
       userId: session.user_id,
       sessionId: session.id,

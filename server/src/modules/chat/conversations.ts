@@ -84,15 +84,15 @@ async function assembleConversations(
     trx,
     rows.map((row) => row.neighbor_id),
   );
-  const lastMessageIds = rows.flatMap((row) => row.last_message_id ?? []);
+  const conversationIds = rows.map((row) => row.id);
   const lastMessages = await assembleMessages(
     trx,
-    await trx.from('messages').whereIn('id', lastMessageIds),
+    await trx.from('last_messages').whereIn('conversation_id', conversationIds),
   );
   return rows.map((row) => ({
     id: row.id,
     neighbor: getPerson(row.neighbor_id),
-    lastMessage: lastMessages.find((message) => message.id === row.last_message_id) ?? null,
+    lastMessage: lastMessages.find((message) => message.conversationId === row.id) ?? null,
     unreadCount: row.unread_count,
     readSequence: row.read_sequence,
     neighborReadSequence: row.neighbor_read_sequence,

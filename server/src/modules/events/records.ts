@@ -74,7 +74,7 @@ export async function loadEvents(
   trx: Transaction,
   postIds: string[],
 ): Promise<Map<string, PostEvent>> {
-  const rows = await trx.from('events').whereIn('post_id', postIds);
+  const rows = await trx.from('event_summaries').whereIn('post_id', postIds);
   return new Map(
     rows.map((row) => [
       row.post_id,

@@ -34,7 +34,7 @@ export function listAttendees(
   return db.runAsUser(userId, async (trx) => {
     await requireEventRow(trx, postId);
     const page = await fetchPage(trx.from('attendees').where({ post_id: postId }), {
-      keyColumns: ['search_name', 'user_id'],
+      keyColumns: ['attendee_id'],
       direction: 'asc',
       pageSize: PAGE_SIZE,
       cursor,

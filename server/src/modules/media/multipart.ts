@@ -20,9 +20,19 @@ export interface Upload {
   isAvatar: boolean;
 }
 
+/** Otherwise a fast connection delivers megabytes per event loop turn, which delays chat. */
+function readOneChunkPerTurn(request: Request): void {
+  request.on('data', () => {
+    request.pause();
+    setImmediate(() => request.resume());
+  });
+}
+
 export async function readUpload(request: Request, response: Response): Promise<Upload> {
   try {
-    await parseMultipart(request, response);
+    const parsing = parseMultipart(request, response);
+    readOneChunkPerTurn(request);
+    await parsing;
   } catch (error) {
     if (error instanceof multer.MulterError && error.code === 'LIMIT_FILE_SIZE') {
       throw new ApiError('photo_too_large', `file exceeds ${MAX_PHOTO_BYTES} bytes`, {

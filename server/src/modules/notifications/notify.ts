@@ -1,8 +1,8 @@
 import { difference, uniq } from 'es-toolkit';
-import pTimeout from 'p-timeout';
 import type { Context } from '../../context.js';
 import type { SystemTransaction } from '../../db/transaction.js';
 import type { PushPayload } from '../../push/push-sender.js';
+import { fanOut } from '../../realtime/fan-out.js';
 import { sendNotificationMail } from './mail.js';
 import type { NotificationPrefs } from './schemas.js';
 import { scheduleUnreadReminder } from './unread-reminders.js';
@@ -53,8 +53,9 @@ export function notifyUsers(
         .pluck('blocker_id');
       return [senderId, ...blockerIds, ...optedOutIds];
     });
-    for (const userId of difference(uniq(recipientIds), excludedIds))
-      startPush(context, userId, payload);
+    await fanOut(difference(uniq(recipientIds), excludedIds), (batch) => {
+      for (const userId of batch) startPush(context, userId, payload);
+    });
   });
 }
 
@@ -78,10 +79,16 @@ async function trySendPush(
   userId: string,
   payload: PushPayload,
 ): Promise<boolean> {
+  let timeout: NodeJS.Timeout | undefined;
+  const deadline = new Promise<false>((resolve) => {
+    timeout = setTimeout(resolve, PUSH_TIMEOUT_MS, false);
+  });
   try {
-    return await pTimeout(pushSender.send(userId, payload), { milliseconds: PUSH_TIMEOUT_MS });
+    return await Promise.race([pushSender.send(userId, payload), deadline]);
   } catch (error) {
     logger.warn({ error }, 'PushSender.send failed');
     return false;
+  } finally {
+    clearTimeout(timeout);
   }
 }
