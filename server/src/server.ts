@@ -1,9 +1,9 @@
 import { once } from 'node:events';
-import http from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { setTimeout } from 'node:timers/promises';
 import type { Context, Dependencies } from './context.js';
 import { createHttpApp } from './http/app.js';
+import { createHttpServer } from './http/http-server.js';
 import { createBackgroundTasks } from './jobs/background-tasks.js';
 import { scheduleJobs } from './jobs/schedule.js';
 import { createRateLimiter } from './rate-limiter.js';
@@ -26,7 +26,7 @@ export function createServer(dependencies: Dependencies): Server {
     rateLimiter: createRateLimiter(config.rateLimitMultiplier),
     tasks: createBackgroundTasks(dependencies.logger),
   };
-  const httpServer = http.createServer(createHttpApp(context));
+  const httpServer = createHttpServer(createHttpApp(context));
   acceptSockets(context, httpServer);
   let stopJobs: (() => void) | undefined;
 

@@ -29,6 +29,8 @@ export function openServerConnection(filename: string): {
   applyPragmas(connection);
   // SQLite would block the event loop while it waits for a lock; runTransaction retries instead.
   connection.pragma('busy_timeout=0');
+  // Chat rewrites the same pages, which a longer log lets a checkpoint copy once.
+  connection.pragma('wal_autocheckpoint=4000');
   return { connection, knex: knex(KNEX_CONFIG) };
 }
 

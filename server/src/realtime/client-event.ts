@@ -14,7 +14,12 @@ export function defineClientEvent<Payload, Result>(declaration: {
   payload: z.ZodType<Payload>;
   /** The schema of a successful acknowledgement. */
   result: z.ZodType<Result>;
-  handle: (input: { context: Context; userId: string; payload: Payload }) => Promise<Result>;
+  handle: (input: {
+    context: Context;
+    userId: string;
+    socketId: string;
+    payload: Payload;
+  }) => Promise<Result>;
 }): ClientEvent {
   return {
     ...declaration,
@@ -22,6 +27,7 @@ export function defineClientEvent<Payload, Result>(declaration: {
       declaration.handle({
         context,
         userId: socket.data.userId,
+        socketId: socket.id,
         payload: parseInput(declaration.payload, payload),
       }),
   };

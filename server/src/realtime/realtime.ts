@@ -22,6 +22,7 @@ export interface Realtime {
     userIds: string[],
     name: Name,
     payload: ServerEvents[Name],
+    excludedSocketId?: string,
   ): void;
   getSockets(userId: string): UserSocket[];
   disconnectSessions(userId: string, sessionIds: string[]): void;
@@ -38,8 +39,13 @@ export function createRealtime(): Realtime {
   return {
     io,
     getSockets,
-    emit(userIds, name, payload) {
-      void fanOut(userIds, (batch) => io.to(batch).emit<string>(name, payload));
+    emit(userIds, name, payload, excludedSocketId) {
+      void fanOut(userIds, (batch) =>
+        io
+          .to(batch)
+          .except(excludedSocketId ?? [])
+          .emit<string>(name, payload),
+      );
     },
     disconnectSessions(userId, sessionIds) {
       for (const socket of getSockets(userId)) {

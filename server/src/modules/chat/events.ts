@@ -13,8 +13,8 @@ export const chatEvents = {
   'message:send': defineClientEvent({
     payload: messageRequestSchema,
     result: z.object({ message: messageSchema }),
-    handle: async ({ context, userId, payload }) => ({
-      message: await sendMessage(context, userId, payload),
+    handle: async ({ context, userId, payload, socketId }) => ({
+      message: await sendMessage(context, userId, payload, socketId),
     }),
   }),
   'message:read': defineClientEvent({

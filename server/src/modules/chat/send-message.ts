@@ -22,6 +22,8 @@ export async function sendMessage(
   context: Context,
   senderId: string,
   request: MessageRequest,
+  /** The socket that gets the message as its acknowledgement, and so needs no event. */
+  socketId?: string,
 ): Promise<Message> {
   const { db, clock, realtime, rateLimiter } = context;
   await rateLimiter.consume('messagePerUser', senderId);
@@ -29,7 +31,7 @@ export async function sendMessage(
     storeMessage(trx, clock, senderId, request),
   );
 
-  if (delivery) realtime.emit([delivery.recipientId, senderId], 'message:new', message);
+  if (delivery) realtime.emit([delivery.recipientId, senderId], 'message:new', message, socketId);
   if (delivery?.isPushEnabled) {
     startPush(context, delivery.recipientId, {
       type: 'message',
