@@ -8,6 +8,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { queryClient } from '@/api/query-client';
 import { RootNavigator } from '@/components/navigation/root-navigator';
 import { SheetHost } from '@/components/ui/sheet-host';
+import { StopSpeechButton } from '@/components/ui/stop-speech-button';
 import { ToastHost } from '@/components/ui/toast-host';
 import { useSessionStore } from '@/state/session-store';
 import { ThemeProvider } from '@/theme/theme';
@@ -32,6 +33,7 @@ export default function RootLayout() {
           <ThemeProvider>
             <SheetHost>
               <RootNavigator />
+              <StopSpeechButton />
             </SheetHost>
             <ToastHost />
           </ThemeProvider>

@@ -4,6 +4,8 @@ import { StatusBar } from 'expo-status-bar';
 import { vars } from 'nativewind';
 import { createContext, use, useMemo, type PropsWithChildren } from 'react';
 import { useColorScheme, useWindowDimensions, View } from 'react-native';
+import { ReducedMotionConfig, ReduceMotion, useReducedMotion } from 'react-native-reanimated';
+import { usePreferencesStore } from '@/state/preferences-store';
 import palettes from './palettes.json';
 
 export const MOTION_DURATION_MS = 200;
@@ -14,33 +16,58 @@ interface Theme {
   scheme: 'dark' | 'light';
   colors: Record<ColorName, string>;
   textScale: number;
+  isMotionReduced: boolean;
 }
 
-function createTheme(scheme: Theme['scheme'], textScale: number): Theme {
-  return { scheme, textScale, colors: { ...palettes.shared, ...palettes[scheme] } };
-}
-
-const ThemeContext = createContext(createTheme('dark', 1));
+const ThemeContext = createContext<Theme>({
+  scheme: 'dark',
+  colors: { ...palettes.shared, ...palettes.dark },
+  textScale: 1,
+  isMotionReduced: false,
+});
 
 export const useTheme = () => use(ThemeContext);
 
+/** Combines the system's settings with the user's preferences. */
+function useResolvedTheme(): Theme {
+  const preferences = usePreferencesStore();
+  const systemScheme = useColorScheme() === 'light' ? 'light' : 'dark';
+  const isSystemMotionReduced = useReducedMotion();
+  const { fontScale } = useWindowDimensions();
+
+  return useMemo(() => {
+    const scheme = preferences.theme === 'system' ? systemScheme : preferences.theme;
+    const palette = preferences.isHighContrast
+      ? palettes[`${scheme}-high-contrast`]
+      : palettes[scheme];
+    return {
+      scheme,
+      colors: { ...palettes.shared, ...palette },
+      textScale: fontScale * preferences.textScale,
+      isMotionReduced: isSystemMotionReduced || preferences.isMotionReduced,
+    };
+  }, [preferences, systemScheme, isSystemMotionReduced, fontScale]);
+}
+
 /** Provides the colors as NativeWind variables, as the navigation theme and through useTheme. */
 export function ThemeProvider({ children }: PropsWithChildren) {
-  const scheme = useColorScheme() === 'light' ? 'light' : 'dark';
-  const { fontScale } = useWindowDimensions();
-  const theme = useMemo(() => createTheme(scheme, fontScale), [scheme, fontScale]);
+  const theme = useResolvedTheme();
+  const prefersReducedMotion = usePreferencesStore((preferences) => preferences.isMotionReduced);
   const { background, card, primary } = theme.colors;
+  const isDark = theme.scheme === 'dark';
 
   return (
     <ThemeContext value={theme}>
       <NavigationThemeProvider
         value={{
           ...DefaultTheme,
-          dark: scheme === 'dark',
+          dark: isDark,
           colors: { ...DefaultTheme.colors, background, card, primary },
         }}
       >
-        <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+        <StatusBar style={isDark ? 'light' : 'dark'} />
+        {/* Reanimated follows the system's setting by itself. */}
+        {prefersReducedMotion && <ReducedMotionConfig mode={ReduceMotion.Always} />}
         <View
           className="flex-1 bg-background"
           style={vars(mapKeys(theme.colors, (_, name) => `--color-${name}`))}

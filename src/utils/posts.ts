@@ -1,9 +1,18 @@
 import type { Post, PostEvent, RsvpStatus } from '@/api/schema';
 import { t } from '@/i18n/i18n';
+import { formatDate } from './dates';
 
 /** Returns post as one line of text. */
 export function getPostSummary({ event, text }: Post): string {
   return event?.title ?? (text.replace(/\s+/g, ' ') || t('photos.photo'));
+}
+
+/** Returns all that post says, one part a line, to copy or to read aloud. */
+export function getFullText({ event, text, poll }: Post): string {
+  const start =
+    event && `${formatDate(event.startsAt, 'longDay')}, ${formatDate(event.startsAt, 'time')}`;
+  const optionLabels = poll?.options.map((option) => option.label) ?? [];
+  return [event?.title, start, event?.location, text, ...optionLabels].filter(Boolean).join('\n');
 }
 
 export function getEventStatus(event: PostEvent, now: number): 'upcoming' | 'over' | 'cancelled' {

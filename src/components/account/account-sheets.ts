@@ -45,6 +45,11 @@ export function showAccountMenu(user: User): void {
       title: t('language.title'),
       onPress: () => router.navigate('/preferences/language'),
     },
+    {
+      icon: 'accessibility',
+      title: t('appearance.title'),
+      onPress: () => router.navigate('/preferences/appearance'),
+    },
     { icon: 'download', title: t('account.export'), onPress: downloadData },
     {
       icon: 'shield-checkmark',

@@ -13,7 +13,7 @@ import {
 } from '@/hooks/post-mutations';
 import { t } from '@/i18n/i18n';
 import { showToast } from '@/state/overlay-store';
-import { getEventStatus } from '@/utils/posts';
+import { getEventStatus, getFullText } from '@/utils/posts';
 
 function getPinItem({ id, pinnedAt }: Post): MenuItem {
   if (pinnedAt) return { icon: 'pin', title: t('pins.unpin'), onPress: () => unpinPost(id) };
@@ -70,7 +70,7 @@ interface PostMenuOptions {
 }
 
 export function showPostMenu(post: Post, { isAuthor, isAdmin, onDeleted }: PostMenuOptions): void {
-  const { id, text, event } = post;
+  const { id, event } = post;
   const canModerate = isAuthor || isAdmin;
   const isUpcomingEvent = event !== null && getEventStatus(event, Date.now()) === 'upcoming';
   showMenu(t('post.options'), [
@@ -85,7 +85,7 @@ export function showPostMenu(post: Post, { isAuthor, isAdmin, onDeleted }: PostM
         title: t('help.reopen'),
         onPress: () => setHelpResolved(id, false),
       },
-    ...getTextMenuItems(text),
+    ...getTextMenuItems(getFullText(post)),
     isAdmin && getPinItem(post),
     canModerate && getCommentStatusItem(post),
     !isAuthor && getReportItem('post', id),

@@ -1,17 +1,17 @@
 import { Stack } from 'expo-router';
-import { useReducedMotion } from 'react-native-reanimated';
 import { NotificationBanner } from '@/components/notifications/notification-banner';
 import { AppIconBadge, SystemNotifications } from '@/components/notifications/system-notifications';
 import { useIsAdmin } from '@/hooks/me';
 import { useAppStage } from '@/hooks/use-app-stage';
 import { useOfflinePrefetch } from '@/hooks/use-offline-prefetch';
+import { useTheme } from '@/theme/theme';
 import { LaunchScreen } from './launch-screen';
 
 /** The only navigation gate. When the open route stops existing, the first listed one opens. */
 export function RootNavigator() {
   const stage = useAppStage();
   const isAdmin = useIsAdmin();
-  const isMotionReduced = useReducedMotion();
+  const { isMotionReduced } = useTheme();
   useOfflinePrefetch(stage === 'approved');
   if (stage === 'loading') return <LaunchScreen />;
 
@@ -90,6 +90,7 @@ export function RootNavigator() {
         </Stack.Protected>
         <Stack.Screen name="invite/[code]" />
         <Stack.Screen name="preferences/language" />
+        <Stack.Screen name="preferences/appearance" />
         <Stack.Screen name="privacy" />
       </Stack>
       {isSignedIn && <SystemNotifications />}

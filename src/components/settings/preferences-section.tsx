@@ -7,6 +7,7 @@ export function PreferencesSection() {
   return (
     <RowSection title={t('settings.preferences')}>
       <LinkRow icon="language" title={t('language.title')} href="/preferences/language" />
+      <LinkRow icon="accessibility" title={t('appearance.title')} href="/preferences/appearance" />
     </RowSection>
   );
 }

@@ -14,14 +14,21 @@ export function SectionHeading({ title, trailing }: { title: string; trailing?: 
   );
 }
 
-/** A RowGroup under a small label. */
-export function RowSection({ title, children }: PropsWithChildren<{ title: string }>) {
+export function Section({ title, children }: PropsWithChildren<{ title: string }>) {
   return (
     <View className="gap-2 pt-1">
       <Text accessibilityRole="header" variant="label" color="foreground-tertiary" className="px-1">
         {title}
       </Text>
-      <RowGroup>{children}</RowGroup>
+      {children}
     </View>
+  );
+}
+
+export function RowSection({ title, children }: PropsWithChildren<{ title: string }>) {
+  return (
+    <Section title={title}>
+      <RowGroup>{children}</RowGroup>
+    </Section>
   );
 }
