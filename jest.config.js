@@ -21,6 +21,8 @@ function createProject(platform, testMatch) {
 module.exports = {
   // With an empty transform cache, the first test of a file also compiles the routes.
   testTimeout: 120_000,
+  // The default leaves one core idle, which is half of a 2-core machine.
+  maxWorkers: '100%',
   projects: [
     createProject('ios', ['**/__tests__/*.test.{ts,tsx}', '!**/*.android.test.ts']),
     // Android repeats only the tests whose result can depend on the platform.

@@ -1,4 +1,5 @@
-import { useQuery } from '@tanstack/react-query';
+import { queryOptions, useQuery } from '@tanstack/react-query';
+import { fetchAllPages, type Cursor, type Page } from '@/api/pagination';
 import { queryClient, updateCachedData } from '@/api/query-client';
 import type { Me, NotificationPrefs, ProfileRequest } from '@/api/schema';
 import { getAdapters } from '@/config/runtime';
@@ -18,10 +19,22 @@ async function reconcileMembership(me: Me): Promise<Me> {
   return me;
 }
 
+const meOptions = queryOptions({
+  queryKey: ME_KEY,
+  queryFn: async () => reconcileMembership(await meService.getMe()),
+});
+
+/** Resolves to no items for a user who is not, or is just ceasing to be, an admin. */
+export async function fetchAdminList<Item>(
+  fetchPage: (cursor: Cursor) => Promise<Page<Item>>,
+): Promise<Item[]> {
+  const { membership } = await queryClient.fetchQuery(meOptions);
+  return membership?.role === 'admin' ? fetchAllPages(fetchPage) : [];
+}
+
 export function useMeQuery() {
   return useQuery({
-    queryKey: ME_KEY,
-    queryFn: async () => reconcileMembership(await meService.getMe()),
+    ...meOptions,
     enabled: useUserId() !== undefined,
     // The root layout always observes this query, so other observers need not refetch it.
     refetchOnMount: false,

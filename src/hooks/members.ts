@@ -3,7 +3,7 @@ import { fetchAllPages } from '@/api/pagination';
 import { BUILDING_KEY, queryClient } from '@/api/query-client';
 import type { Decision, Role } from '@/api/schema';
 import { memberService } from '@/services/member-service';
-import { refetchMe, useIsAdmin } from './me';
+import { fetchAdminList, refetchMe, useIsAdmin } from './me';
 
 const MEMBERS_KEY = [BUILDING_KEY, 'members'];
 
@@ -19,7 +19,7 @@ export const prefetchResidents = () => queryClient.prefetchQuery(residentsOption
 export function useJoinRequestsQuery() {
   return useQuery({
     queryKey: [...MEMBERS_KEY, 'requests'],
-    queryFn: () => fetchAllPages(memberService.listJoinRequests),
+    queryFn: () => fetchAdminList(memberService.listJoinRequests),
     enabled: useIsAdmin(),
   });
 }

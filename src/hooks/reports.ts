@@ -1,9 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
-import { fetchAllPages } from '@/api/pagination';
 import { BUILDING_KEY, queryClient } from '@/api/query-client';
 import type { Resolution } from '@/api/schema';
 import { reportService } from '@/services/report-service';
-import { useIsAdmin } from './me';
+import { fetchAdminList, useIsAdmin } from './me';
 
 const REPORTS_KEY = [BUILDING_KEY, 'reports'];
 
@@ -12,7 +11,7 @@ export const { createReport } = reportService;
 export function useReportsQuery() {
   return useQuery({
     queryKey: REPORTS_KEY,
-    queryFn: () => fetchAllPages(reportService.listReports),
+    queryFn: () => fetchAdminList(reportService.listReports),
     enabled: useIsAdmin(),
   });
 }

@@ -125,6 +125,7 @@ const SCREENS: ScreenCase[] = [
   { file: 'account/blocked', url: '/account/blocked', expectedText: 'You haven’t blocked anyone.' },
   { file: 'account/delete', url: '/account/delete', expectedText: 'This can’t be undone' },
   { file: 'preferences/language', url: '/preferences/language', expectedText: 'Français' },
+  { file: 'preferences/appearance', url: '/preferences/appearance', expectedText: 'High contrast' },
   { file: 'privacy', url: '/privacy', expectedText: 'Who is responsible' },
   { file: '+not-found', url: '/unknown', expectedText: /doesn’t lead anywhere/ },
 ];
