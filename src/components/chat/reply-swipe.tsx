@@ -32,8 +32,9 @@ export function ReplySwipe({ isOwn, isEnabled, onReply, children }: ReplySwipePr
     .activeOffsetX(direction * ACTIVATION_DISTANCE)
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .onUpdate((event) => distance.set(clamp(event.translationX * direction, 0, MAX_DISTANCE)))
-    .onEnd(() => {
-      if (distance.get() >= REPLY_DISTANCE) {
+    .onEnd((_, isCompleted) => {
+      // The system cancels the gesture when its own back gesture takes over.
+      if (isCompleted && distance.get() >= REPLY_DISTANCE) {
         scheduleOnRN(playSendHaptic);
         scheduleOnRN(onReply);
       }

@@ -82,6 +82,14 @@ describe('the native notification adapter', () => {
     expect(mockedModule.setBadgeCountAsync).toHaveBeenCalledWith(3);
   });
 
+  it('sets a badge count of 0 only on iOS', async () => {
+    const expectedCalls = Platform.OS === 'ios' ? [[0]] : [];
+
+    await notifications.setBadgeCount(0);
+
+    expect(mockedModule.setBadgeCountAsync.mock.calls).toEqual(expectedCalls);
+  });
+
   it('consumes the tap that launched the app', () => {
     const onTap = jest.fn();
     mockedModule.getLastNotificationResponse.mockReturnValueOnce(TAP_RESPONSE);

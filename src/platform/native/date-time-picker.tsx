@@ -36,12 +36,14 @@ function AndroidPicker({ value, minimumDate, onChange, onClose }: DateTimePicker
       value,
       minimumDate,
       onDismiss: onClose,
+      onError: onClose,
       onValueChange: (_, date) =>
         DateTimePickerAndroid.open({
           mode: 'time',
           value: date,
           is24Hour: true,
           onDismiss: onClose,
+          onError: onClose,
           onValueChange: (event, time) => confirmValue(event, time),
         }),
     }),

@@ -46,6 +46,8 @@ export const notifications: NotificationAdapter = {
   dismissAll: () => Notifications.dismissAllNotificationsAsync(),
 
   async setBadgeCount(count) {
+    // On Android, a count of 0 cancels every notification, including posts and join requests.
+    if (Platform.OS === 'android' && count === 0) return;
     await Notifications.setBadgeCountAsync(count);
   },
 
