@@ -1,4 +1,5 @@
 import type { SharingAdapter } from '@/platform/adapters';
+import { DownloadError } from '@/platform/download-error';
 
 /** The browser's print dialog can also save the page as a PDF. */
 async function openPage(html: string): Promise<void> {
@@ -11,7 +12,7 @@ export const browserSharing: SharingAdapter = {
   sharePageAsPdf: openPage,
   async downloadAndShare(url, headers, fileName) {
     const response = await fetch(url, { headers });
-    if (!response.ok) throw new Error(`GET ${url} returned status ${response.status}`);
+    if (!response.ok) throw new DownloadError(response.status);
     const link = document.createElement('a');
     link.href = URL.createObjectURL(await response.blob());
     link.download = fileName;

@@ -75,6 +75,17 @@ describe('nativeAdapters.sharing', () => {
     expect(Sharing.shareAsync).toHaveBeenCalledWith(expectedFile.uri, expect.anything());
   });
 
+  it.each([
+    ['iOS', 'Unable to download a file: response has status 429'],
+    ['Android', 'Unable to download a file: response has status: 429'],
+  ])('reads the status from the download error of %s', async (_, message) => {
+    jest.spyOn(File, 'downloadFileAsync').mockRejectedValueOnce(new Error(message));
+
+    const download = sharing.downloadAndShare('https://palier.test/me/export', {}, 'data.zip');
+
+    await expect(download).rejects.toMatchObject({ status: 429 });
+  });
+
   it('prints the rendered file', async () => {
     await sharing.printPage(html);
 

@@ -3,6 +3,7 @@ import * as Print from 'expo-print';
 import * as Sharing from 'expo-sharing';
 import { Share } from 'react-native';
 import type { SharingAdapter } from '../adapters';
+import { DownloadError } from '../download-error';
 
 const A4_POINTS = { width: 595, height: 842 };
 
@@ -26,6 +27,12 @@ async function renderPdf(html: string): Promise<File> {
   return file;
 }
 
+/** expo-file-system reports the status only in error.message, after a colon on Android. */
+function throwDownloadError(error: Error): never {
+  const status = /response has status:? (\d{3})/.exec(error.message)?.[1];
+  throw status ? new DownloadError(Number(status)) : error;
+}
+
 export const sharing: SharingAdapter = {
   async shareText(text) {
     await Share.share({ message: text });
@@ -45,7 +52,8 @@ export const sharing: SharingAdapter = {
   },
 
   async downloadAndShare(url, headers, fileName) {
-    const file = await File.downloadFileAsync(url, prepareSharedFile(fileName), { headers });
+    const file = prepareSharedFile(fileName);
+    await File.downloadFileAsync(url, file, { headers }).catch(throwDownloadError);
     await Sharing.shareAsync(file.uri, { mimeType: file.type });
   },
 

@@ -1,9 +1,13 @@
 import { router } from 'expo-router';
 import type { User } from '@/api/schema';
 import { showConfirmation, showMenu } from '@/components/ui/sheets';
+import { Spinner } from '@/components/ui/spinner';
 import { deleteOtherSessions, shareExport } from '@/hooks/privacy';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { t } from '@/i18n/i18n';
 import { signOut } from '@/lifecycle/session';
+import { DownloadError } from '@/platform/download-error';
+import { useExportStore } from '@/state/export-store';
 import { useMessageQueueStore } from '@/state/message-queue-store';
 import { showToast } from '@/state/overlay-store';
 
@@ -21,7 +25,21 @@ export function confirmSignOut(): void {
 }
 
 export async function downloadData(): Promise<void> {
-  await shareExport().catch(() => showToast(t('account.exportFailed'), 'error'));
+  if (useExportStore.getState().isDownloading) return;
+  useExportStore.setState({ isDownloading: true });
+  try {
+    await shareExport();
+  } catch (error) {
+    const isRateLimited = error instanceof DownloadError && error.status === 429;
+    showToast(t(isRateLimited ? 'errors.rate_limited' : 'account.exportFailed'), 'error');
+  }
+  useExportStore.setState({ isDownloading: false });
+}
+
+function DownloadSpinner() {
+  const isDownloading = useExportStore((state) => state.isDownloading);
+  useAnnouncement(isDownloading ? t('common.loading') : undefined);
+  return isDownloading ? <Spinner /> : null;
 }
 
 export function confirmOtherSignOut(): void {
@@ -50,7 +68,16 @@ export function showAccountMenu(user: User): void {
       title: t('appearance.title'),
       onPress: () => router.navigate('/preferences/appearance'),
     },
-    { icon: 'download', title: t('account.export'), onPress: downloadData },
+    {
+      icon: 'download',
+      title: t('account.export'),
+      trailing: <DownloadSpinner />,
+      onPress() {
+        // A selection closes the menu, which must stay open to show the progress.
+        showAccountMenu(user);
+        return downloadData();
+      },
+    },
     {
       icon: 'shield-checkmark',
       title: t('privacy.title'),
