@@ -5,6 +5,7 @@ import { useMessageDraftStore, usePostDraftStore } from '@/state/draft-stores';
 import { useMessageQueueStore } from '@/state/message-queue-store';
 import { useOverlayStore } from '@/state/overlay-store';
 import { useReadMarkStore } from '@/state/read-mark-store';
+import { stopSpeech } from '@/state/speech-store';
 import { flushCache } from './cache-persistence';
 import { deleteUnusedPhotos } from './local-photos';
 import { resetStore } from './persisted-store';
@@ -24,6 +25,7 @@ export async function clearPrivateData(
   const { photos, notifications, sharing } = getAdapters();
   sharing.deleteSharedFiles();
   await Promise.allSettled([
+    stopSpeech(),
     flushCache(),
     photos.clearImageCache(),
     notifications.dismissAll(),
