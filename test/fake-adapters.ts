@@ -1,5 +1,6 @@
 import type {
   DateTimePickerProps,
+  FocusTargetRef,
   LocalNotification,
   NotificationAdapter,
   NotificationPermission,
@@ -62,6 +63,7 @@ function createFakeAdapters() {
     DateTimePicker: jest.fn((_props: DateTimePickerProps) => null),
     photos: createFakePhotoAdapter(),
     notifications: createFakeNotificationAdapter(),
+    accessibility: { moveFocus: jest.fn((_targetRef: FocusTargetRef) => {}) },
   } satisfies PlatformAdapters;
 }
 

@@ -1,4 +1,5 @@
 import type { PlatformAdapters } from '@/platform/adapters';
+import { browserAccessibility } from './browser-accessibility';
 import { BrowserDateTimePicker } from './browser-date-time-picker';
 import { browserNotifications } from './browser-notifications';
 import { browserPhotos, loadBrowserPhotos } from './browser-photos';
@@ -16,5 +17,6 @@ export const browserAdapters: PlatformAdapters = {
   photos: browserPhotos,
   notifications: browserNotifications,
   sharing: browserSharing,
+  accessibility: browserAccessibility,
   DateTimePicker: BrowserDateTimePicker,
 };

@@ -1,4 +1,5 @@
-import type { ComponentType } from 'react';
+import type { ComponentType, RefObject } from 'react';
+import type { HostInstance } from 'react-native';
 
 export interface SecureStorageAdapter {
   getItem(key: string): Promise<string | null>;
@@ -11,6 +12,7 @@ export interface SharingAdapter {
   /** html is one A4 page. */
   printPage(html: string): Promise<void>;
   sharePageAsPdf(html: string): Promise<void>;
+  /** Rejects with a DownloadError if the server answers with an error status. */
   downloadAndShare(url: string, headers: Record<string, string>, fileName: string): Promise<void>;
   /** Deletes the app's copies of the files that it has shared. */
   deleteSharedFiles(): void;
@@ -68,6 +70,13 @@ export interface DateTimePickerProps {
   onClose: () => void;
 }
 
+export type FocusTargetRef = RefObject<HostInstance | null>;
+
+export interface AccessibilityAdapter {
+  /** Moves the screen reader's focus. Does nothing if the target is no longer mounted. */
+  moveFocus(targetRef: FocusTargetRef): void;
+}
+
 /** The capabilities that only a phone has. An entry point passes them to createApp. */
 export interface PlatformAdapters {
   secureStorage: SecureStorageAdapter;
@@ -76,4 +85,5 @@ export interface PlatformAdapters {
   /** Shows the system's date and time picker while mounted. */
   DateTimePicker: ComponentType<DateTimePickerProps>;
   notifications: NotificationAdapter;
+  accessibility: AccessibilityAdapter;
 }

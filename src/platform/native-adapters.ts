@@ -1,4 +1,5 @@
 import type { PlatformAdapters } from './adapters';
+import { accessibility } from './native/accessibility';
 import { DateTimePicker } from './native/date-time-picker';
 import { notifications } from './native/notifications';
 import { photos } from './native/photos';
@@ -10,5 +11,6 @@ export const nativeAdapters: PlatformAdapters = {
   sharing,
   photos,
   notifications,
+  accessibility,
   DateTimePicker,
 };

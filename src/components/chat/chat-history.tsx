@@ -9,6 +9,7 @@ import { useMarkRead } from '@/hooks/use-mark-read';
 import { getPersonName } from '@/utils/people';
 import { ChatSkeleton } from './chat-skeleton';
 import { MessageList } from './message-list';
+import { useMessageAnnouncement } from './use-message-announcement';
 
 const NO_MESSAGES: Message[] = [];
 
@@ -19,6 +20,7 @@ export function ChatHistory({ conversation }: { conversation: Conversation }) {
   const rows = useChatRows(conversation, messages);
   const name = getPersonName(conversation.neighbor);
   useMarkRead(conversation, messages);
+  useMessageAnnouncement(conversation);
 
   useEffect(() => {
     return () => evictEarlierMessages(conversation.id);
