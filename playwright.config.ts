@@ -1,8 +1,10 @@
 import { defineConfig } from '@playwright/test';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import which from 'which';
 import { API_PORT, API_URL, APP_PORT, APP_URL, HOST, INBOX_PORT } from './e2e/support/addresses';
 
+const MAX_WORKER_COUNT = 4;
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 /** Playwright empties this directory before it starts the servers. */
 const OUTPUT_DIRECTORY = path.join(__dirname, 'test-results');
@@ -19,9 +21,10 @@ function findChromium(): string {
 
 export default defineConfig({
   testDir: 'e2e',
+  globalSetup: './e2e/scenes/scene-data.ts',
   outputDir: OUTPUT_DIRECTORY,
   fullyParallel: true,
-  workers: 2,
+  workers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 60_000,

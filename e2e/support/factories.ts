@@ -41,15 +41,19 @@ export async function requestSignInMail(email: string) {
   return readSignInMail(email);
 }
 
-export async function createTestUser(profile: Profile = {}): Promise<TestUser> {
-  const email = createTestEmail();
+export async function signInTestUser(email: string): Promise<TestUser> {
   const { token } = await requestSignInMail(email);
   const session = await callApi<Session>('POST', '/auth/verify', { body: { token } });
+  return { id: session.userId, email, session };
+}
+
+export async function createTestUser(profile: Profile = {}): Promise<TestUser> {
+  const user = await signInTestUser(createTestEmail());
   await callApi('PUT', '/me/profile', {
-    session,
+    session: user.session,
     body: { displayName: 'Test User', apartmentLabel: '1A', ...profile },
   });
-  return { id: session.userId, email, session };
+  return user;
 }
 
 export async function createTestBuilding(): Promise<TestBuilding> {
