@@ -45,6 +45,7 @@ export default function JoinBuildingScreen() {
           getFormatError={(code) =>
             compactCode(code).length === INVITE_CODE_LENGTH ? undefined : t('join.codeIncomplete')
           }
+          placeholder="–––– ––––"
           variant="code"
           className="text-center"
           autoCapitalize="characters"

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { ConversationListItem } from '@/components/chat/conversation-list-item';
 import { TabScreen } from '@/components/navigation/tab-screen';
 import { PermissionBanner } from '@/components/notifications/permission-banner';
@@ -18,12 +19,14 @@ export default function ConversationsScreen() {
   const emptyState = (
     <>
       <PermissionBanner message={t('notifications.messagesReason')} />
-      <EmptyState title={t('conversations.empty')}>
-        <Button
-          label={t('conversations.openDirectory')}
-          onPress={() => router.navigate('/directory')}
-        />
-      </EmptyState>
+      <View className="grow justify-center">
+        <EmptyState title={t('conversations.empty')}>
+          <Button
+            label={t('conversations.openDirectory')}
+            onPress={() => router.navigate('/directory')}
+          />
+        </EmptyState>
+      </View>
     </>
   );
   return (

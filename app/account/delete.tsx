@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StackHeader } from '@/components/navigation/stack-header';
 import { RowGroup } from '@/components/ui/card';
 import { FormTextField } from '@/components/ui/form-text-field';
-import { RowContent } from '@/components/ui/list-row';
+import { StaticRow } from '@/components/ui/list-row';
 import { FormContent, Screen } from '@/components/ui/screen';
 import { SubmitButton } from '@/components/ui/submit-button';
 import { SwitchRow } from '@/components/ui/switch-row';
@@ -40,19 +40,19 @@ export default function DeleteAccountScreen() {
         }
       >
         <RowGroup>
-          <RowContent
+          <StaticRow
             icon="person-remove"
             title={t('deleteAccount.profile')}
             subtitle={t('deleteAccount.profileHint')}
           />
-          <RowContent
+          <StaticRow
             icon="chatbubbles"
             title={t(shouldDeleteContent ? 'deleteAccount.erasedContent' : 'deleteAccount.content')}
             subtitle={t(
               shouldDeleteContent ? 'deleteAccount.erasedContentHint' : 'deleteAccount.contentHint',
             )}
           />
-          <RowContent isDestructive icon="warning" title={t('deleteAccount.irreversible')} />
+          <StaticRow isDestructive icon="warning" title={t('deleteAccount.irreversible')} />
         </RowGroup>
         <RowGroup>
           <SwitchRow

@@ -43,6 +43,7 @@ export default function CheckInboxScreen() {
           hint={t('signIn.codeHint')}
           requiredError={t('signIn.codeIncomplete')}
           getFormatError={(code) => (isCompleteCode(code) ? undefined : t('signIn.codeIncomplete'))}
+          placeholder="–––– ––––"
           variant="code"
           className="text-center"
           inputMode="numeric"

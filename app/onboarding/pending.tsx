@@ -6,7 +6,7 @@ import { BuildingIllustration } from '@/components/ui/building-illustration';
 import { Button } from '@/components/ui/button';
 import { RowGroup } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
-import { RowContent } from '@/components/ui/list-row';
+import { StaticRow } from '@/components/ui/list-row';
 import { Screen, ScrollContent } from '@/components/ui/screen';
 import { ScreenIntro } from '@/components/ui/screen-intro';
 import { showConfirmation } from '@/components/ui/sheets';
@@ -42,17 +42,17 @@ export default function PendingScreen() {
           emphasis={building.name}
         />
         <RowGroup>
-          <RowContent
+          <StaticRow
             leading={<Icon name="checkmark-circle" color="success" size={24} />}
             title={t('pending.sentStep')}
             subtitle={`${formatDay(membership.requestedAt, now)}, ${formatDate(membership.requestedAt, 'time')}`}
           />
-          <RowContent
+          <StaticRow
             leading={<Icon name="time" color="link" size={24} />}
             title={t('pending.reviewStep')}
             subtitle={t('pending.reviewHint')}
           />
-          <RowContent
+          <StaticRow
             leading={<Icon name="ellipse-outline" color="foreground-tertiary" size={24} />}
             title={t('pending.finalStep')}
           />

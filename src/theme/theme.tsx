@@ -9,6 +9,8 @@ import { usePreferencesStore } from '@/state/preferences-store';
 import palettes from './palettes.json';
 
 export const MOTION_DURATION_MS = 200;
+/** Below this window width divided by textScale, a long word no longer fits beside an avatar. */
+const MIN_SCALED_WIDTH = 240;
 
 export type ColorName = keyof typeof palettes.shared | keyof typeof palettes.dark;
 
@@ -16,6 +18,8 @@ interface Theme {
   scheme: 'dark' | 'light';
   colors: Record<ColorName, string>;
   textScale: number;
+  /** True if text needs the whole width, so that layouts stack and omit decoration. */
+  isLargeText: boolean;
   isMotionReduced: boolean;
 }
 
@@ -23,6 +27,7 @@ const ThemeContext = createContext<Theme>({
   scheme: 'dark',
   colors: { ...palettes.shared, ...palettes.dark },
   textScale: 1,
+  isLargeText: false,
   isMotionReduced: false,
 });
 
@@ -33,20 +38,22 @@ function useResolvedTheme(): Theme {
   const preferences = usePreferencesStore();
   const systemScheme = useColorScheme() === 'light' ? 'light' : 'dark';
   const isSystemMotionReduced = useReducedMotion();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, width } = useWindowDimensions();
 
   return useMemo(() => {
     const scheme = preferences.theme === 'system' ? systemScheme : preferences.theme;
     const palette = preferences.isHighContrast
       ? palettes[`${scheme}-high-contrast`]
       : palettes[scheme];
+    const textScale = fontScale * preferences.textScale;
     return {
       scheme,
       colors: { ...palettes.shared, ...palette },
-      textScale: fontScale * preferences.textScale,
+      textScale,
+      isLargeText: width / textScale < MIN_SCALED_WIDTH,
       isMotionReduced: isSystemMotionReduced || preferences.isMotionReduced,
     };
-  }, [preferences, systemScheme, isSystemMotionReduced, fontScale]);
+  }, [preferences, systemScheme, isSystemMotionReduced, fontScale, width]);
 }
 
 /** Provides the colors as NativeWind variables, as the navigation theme and through useTheme. */

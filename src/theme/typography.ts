@@ -51,6 +51,8 @@ const TYPE_STYLES = {
   name: { fontFamily: 'Inter_600SemiBold', fontSize: 16, lineHeight: 23 },
   body: { fontFamily: 'Inter_400Regular', fontSize: 16, lineHeight: 23 },
   label: { fontFamily: 'Inter_600SemiBold', fontSize: 14, lineHeight: 20 },
+  /** A label in a part of the screen that does not scroll. */
+  toolbar: { fontFamily: 'Inter_600SemiBold', fontSize: 14, lineHeight: 20, maxScale: 1.4 },
   caption: { fontFamily: 'Inter_400Regular', fontSize: 13, lineHeight: 18 },
   badge: { fontFamily: 'Inter_700Bold', fontSize: 12, lineHeight: 16, maxScale: 1.3 },
   micro: { fontFamily: 'Inter_600SemiBold', fontSize: 11, lineHeight: 15, maxScale: 1.5 },

@@ -29,6 +29,7 @@ export function BuildingFields({
         control={form.control}
         name="addressLine"
         label={t('building.address')}
+        placeholder={t('building.addressPlaceholder')}
         hint={t('building.addressHint')}
         maxLength={MAX_LENGTH.addressLine}
         autoComplete="street-address"

@@ -57,6 +57,7 @@ function TextBubble({ row, neighborName }: ChatBubbleProps) {
         />
       ) : null}
       <LinkedText
+        isInsideButton
         text={row.text ?? ''}
         color={isOwn ? 'on-primary' : 'foreground'}
         linkColor={isOwn ? 'on-primary' : 'link'}

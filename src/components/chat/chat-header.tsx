@@ -21,7 +21,7 @@ export function ChatHeader({ conversation }: { conversation: Conversation }) {
         <PersonLink
           person={conversation.neighbor}
           details={profile && t('people.apartment', { label: profile.apartmentLabel })}
-          numberOfLines={1}
+          isCompact
         />
         {profile && (
           <IconButton

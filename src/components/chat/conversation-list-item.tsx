@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { isEqual } from 'es-toolkit';
 import { router } from 'expo-router';
 import { memo } from 'react';
@@ -12,6 +13,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { useNow } from '@/hooks/use-now';
 import { useMessageQueueStore } from '@/state/message-queue-store';
 import { useUserId } from '@/state/session-store';
+import { useTheme } from '@/theme/theme';
 import { formatListTime } from '@/utils/dates';
 import { getMessagePreview } from '@/utils/message-preview';
 import { getPersonName, getProfile } from '@/utils/people';
@@ -31,6 +33,7 @@ export const ConversationListItem = memo(function ConversationListItem({
   conversation: Conversation;
 }) {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   const now = useNow();
   const userId = useUserId();
   const { id, neighbor, lastMessage, unreadCount } = conversation;
@@ -57,10 +60,10 @@ export const ConversationListItem = memo(function ConversationListItem({
       onPress={() => router.navigate(`/chats/${id}`)}
       className="flex-row items-center gap-3 px-4 py-3"
     >
-      <Avatar size={50} profile={getProfile(neighbor)} />
+      {!isLargeText && <Avatar size={50} profile={getProfile(neighbor)} />}
       <View className="flex-1 gap-0.5">
-        <View className="flex-row items-center gap-2">
-          <Text variant="name" numberOfLines={1} className="flex-1">
+        <View className={clsx(!isLargeText && 'flex-row items-center justify-between gap-2')}>
+          <Text variant="name" numberOfLines={1} className="shrink">
             {name}
           </Text>
           <Text variant="caption" color="foreground-tertiary">

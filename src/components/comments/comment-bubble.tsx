@@ -4,6 +4,7 @@ import { Avatar, type AvatarProfile } from '@/components/ui/avatar';
 import { LinkedText } from '@/components/ui/linked-text';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { useTheme } from '@/theme/theme';
 import { joinLabels } from '@/utils/text';
 
 interface CommentBubbleProps extends PropsWithChildren {
@@ -23,9 +24,10 @@ export function CommentBubble({
   onPress,
   children,
 }: CommentBubbleProps) {
+  const { isLargeText } = useTheme();
   return (
     <View className="flex-row gap-3">
-      <Avatar size={36} profile={profile} />
+      {!isLargeText && <Avatar size={36} profile={profile} />}
       <View className="flex-1">
         <Touchable
           accessibilityLabel={joinLabels(name, text, details)}
@@ -41,7 +43,7 @@ export function CommentBubble({
               {details}
             </Text>
           </View>
-          <LinkedText text={text} />
+          <LinkedText isInsideButton text={text} />
         </Touchable>
         {children}
       </View>

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { RowList } from '@/components/ui/list';
@@ -26,6 +27,7 @@ export function ResidentSearch({ excludedUserId, onSelect }: ResidentSearchProps
     [query.data, i18n.language],
   );
   const isSearching = searchText.trim() !== '';
+  const hasNeighbors = (query.data?.length ?? 0) > 1;
 
   const noResults = (
     <EmptyState
@@ -36,12 +38,21 @@ export function ResidentSearch({ excludedUserId, onSelect }: ResidentSearchProps
   );
   const inviteButton = (
     <Button
-      className="mt-3"
-      variant="secondary"
+      variant={hasNeighbors ? 'secondary' : 'accent'}
       icon="person-add-outline"
       label={t('invite.title')}
       onPress={() => router.navigate('/building/invite')}
     />
+  );
+
+  const footer = (
+    <View className="pt-3">
+      {hasNeighbors ? (
+        inviteButton
+      ) : (
+        <EmptyState title={t('directory.empty')}>{inviteButton}</EmptyState>
+      )}
+    </View>
   );
 
   return (
@@ -56,10 +67,8 @@ export function ResidentSearch({ excludedUserId, onSelect }: ResidentSearchProps
             keyExtractor={(resident) => resident.userId}
             renderRow={(resident) => <ResidentRow resident={resident} onSelect={onSelect} />}
             onRefresh={query.refetch}
-            ListEmptyComponent={
-              isSearching ? noResults : <EmptyState title={t('directory.empty')} />
-            }
-            ListFooterComponent={isSearching ? null : inviteButton}
+            ListEmptyComponent={isSearching ? noResults : null}
+            ListFooterComponent={isSearching ? null : footer}
           />
         )}
       </QueryContent>

@@ -5,12 +5,14 @@ import type { PostEvent } from '@/api/schema';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useNow } from '@/hooks/use-now';
+import { useTheme } from '@/theme/theme';
 import { formatDate, formatTimeRange } from '@/utils/dates';
 import { getEventStatus } from '@/utils/posts';
 import { joinDetails, joinLabels } from '@/utils/text';
 
 export function EventSummary({ event, onPress }: { event: PostEvent; onPress: () => void }) {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   const status = getEventStatus(event, useNow());
   const isUpcoming = status === 'upcoming';
   const dateColor = isUpcoming ? 'on-primary' : 'foreground-secondary';
@@ -28,7 +30,8 @@ export function EventSummary({ event, onPress }: { event: PostEvent; onPress: ()
       )}
       onPress={onPress}
       className={clsx(
-        'flex-row items-center gap-3 rounded-field p-2.5',
+        'gap-3 rounded-field p-2.5',
+        isLargeText ? 'items-start' : 'flex-row items-center',
         isUpcoming ? 'bg-primary-container' : 'bg-input',
       )}
     >
@@ -45,7 +48,7 @@ export function EventSummary({ event, onPress }: { event: PostEvent; onPress: ()
           {new Date(event.startsAt).getDate()}
         </Text>
       </View>
-      <View className="flex-1">
+      <View className={isLargeText ? 'self-stretch' : 'flex-1'}>
         <Text variant="name" className={clsx(status === 'cancelled' && 'line-through')}>
           {event.title}
         </Text>

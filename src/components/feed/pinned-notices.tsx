@@ -6,11 +6,13 @@ import { Chevron } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useFeedQuery } from '@/hooks/posts';
+import { useTheme } from '@/theme/theme';
 import { getPostSummary } from '@/utils/posts';
 import { joinLabels } from '@/utils/text';
 
 export function PinnedNotices() {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   const posts = useFeedQuery('pinned').data ?? [];
   if (posts.length === 0) return null;
   return (
@@ -23,7 +25,7 @@ export function PinnedNotices() {
           className="min-h-12 flex-row items-center gap-2 rounded-field bg-primary-container px-3.5 py-2"
         >
           <Icon name="pin" color="link" size={18} />
-          <Text variant="label" numberOfLines={1} className="flex-1">
+          <Text variant="label" numberOfLines={isLargeText ? 2 : 1} className="flex-1">
             {getPostSummary(post)}
           </Text>
           <Chevron />

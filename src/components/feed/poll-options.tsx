@@ -8,11 +8,13 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { setVote } from '@/hooks/post-mutations';
 import { useNow } from '@/hooks/use-now';
+import { useTheme } from '@/theme/theme';
 import { formatDate } from '@/utils/dates';
 import { joinDetails, joinLabels } from '@/utils/text';
 
 export function PollOptions({ post, poll }: { post: Post; poll: Poll }) {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   const now = useNow();
   const isClosed = poll.closesAt !== null && Date.parse(poll.closesAt) <= now;
   const totalCount = sumBy(poll.options, (option) => option.voteCount);
@@ -29,6 +31,11 @@ export function PollOptions({ post, poll }: { post: Post; poll: Poll }) {
         {poll.options.map(({ label, voteCount }, index) => {
           const isSelected = index === poll.ownVote;
           const percent = totalCount === 0 ? 0 : Math.round((voteCount / totalCount) * 100);
+          const percentLabel = (
+            <Text variant="label" color="foreground-secondary">
+              {t('common.percent', { percent })}
+            </Text>
+          );
           return (
             <Touchable
               key={index}
@@ -47,10 +54,9 @@ export function PollOptions({ post, poll }: { post: Post; poll: Poll }) {
                 <Text variant={isSelected ? 'name' : 'body'} className="flex-1">
                   {label}
                 </Text>
-                <Text variant="label" color="foreground-secondary">
-                  {t('common.percent', { percent })}
-                </Text>
+                {!isLargeText && percentLabel}
               </View>
+              {isLargeText && percentLabel}
               <View className="h-1.5 rounded-full bg-divider">
                 <View
                   className={clsx('h-1.5 rounded-full', isSelected ? 'bg-link' : 'bg-outline')}

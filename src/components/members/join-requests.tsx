@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/badge';
 import { Card, RowGroup } from '@/components/ui/card';
 import { ErrorState } from '@/components/ui/error-state';
-import { RowContent } from '@/components/ui/list-row';
+import { StaticRow } from '@/components/ui/list-row';
 import { SectionHeading } from '@/components/ui/section';
 import { Spinner } from '@/components/ui/spinner';
 import { useJoinRequestsQuery } from '@/hooks/members';
@@ -28,7 +28,7 @@ export function JoinRequests() {
       ))}
       {requests?.length === 0 && (
         <RowGroup>
-          <RowContent
+          <StaticRow
             icon="checkmark-done"
             title={t('members.noRequests')}
             subtitle={t('members.noRequestsHint')}

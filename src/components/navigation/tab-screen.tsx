@@ -21,7 +21,7 @@ export function TabScreen({ title, overline, actions, children }: TabScreenProps
       <Screen>
         <View className="flex-row items-center gap-2 px-4 py-3">
           <View className="flex-1">
-            <Text variant="label" color="link" numberOfLines={1}>
+            <Text variant="toolbar" color="link" numberOfLines={1}>
               {overline ?? building?.name}
             </Text>
             <Text

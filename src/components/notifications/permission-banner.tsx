@@ -6,11 +6,13 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useNotificationPermission } from '@/hooks/notification-permission';
 import { useAsyncAction } from '@/hooks/use-async-action';
+import { useTheme } from '@/theme/theme';
 import { joinLabels } from '@/utils/text';
 
 /** Explains the use of notifications; the system's prompt appears only after a tap on it. */
 export function PermissionBanner({ message, className }: { message: string; className?: string }) {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   const { isDisabled, enableNotifications } = useNotificationPermission();
   const { runAction } = useAsyncAction(enableNotifications);
   if (!isDisabled) return null;
@@ -23,14 +25,16 @@ export function PermissionBanner({ message, className }: { message: string; clas
         className,
       )}
     >
-      <Icon name="notifications" color="link" size={20} />
+      {!isLargeText && <Icon name="notifications" color="link" size={20} />}
       <View className="flex-1">
         <Text variant="label" color="link">
           {t('notifications.enable')}
         </Text>
-        <Text variant="caption" color="foreground-secondary">
-          {message}
-        </Text>
+        {!isLargeText && (
+          <Text variant="caption" color="foreground-secondary">
+            {message}
+          </Text>
+        )}
       </View>
       <Icon name="chevron-forward" color="link" size={18} />
     </Touchable>

@@ -8,7 +8,7 @@ import { joinLabels } from '@/utils/text';
 interface PersonLinkProps {
   person: Person;
   details?: string;
-  numberOfLines?: number;
+  isCompact?: boolean;
 }
 
 /** A PersonSummary that opens the profile, if person is still a resident. */

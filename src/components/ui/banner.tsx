@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useIsOffline } from '@/state/connection-store';
+import { useTheme } from '@/theme/theme';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 
@@ -30,15 +31,18 @@ export function Banner({
   children,
 }: BannerProps) {
   const { background, iconColor, textColor } = VARIANTS[variant];
+  const { isLargeText } = useTheme();
   return (
     <View className={clsx('gap-2 rounded-field px-3.5 py-2.5', background, className)}>
       <View accessible accessibilityRole="alert" className="flex-row items-center gap-2.5">
-        <Icon name={icon} color={iconColor} size={19} />
+        {!(isLargeText && message) && <Icon name={icon} color={iconColor} size={19} />}
         <View className="flex-1 flex-row flex-wrap items-baseline gap-x-2">
           {title ? <Text variant="label">{title}</Text> : null}
-          <Text variant="caption" color={textColor} className="shrink">
-            {message}
-          </Text>
+          {message ? (
+            <Text variant="caption" color={textColor} className="shrink">
+              {message}
+            </Text>
+          ) : null}
         </View>
       </View>
       {children}
@@ -56,13 +60,15 @@ export function OfflineBanner({
   className = 'mx-4 mb-3',
 }: Partial<Pick<BannerProps, 'message' | 'className'>>) {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   if (!useIsOffline()) return null;
   return (
     <Banner
       variant="neutral"
       icon="cloud-offline-outline"
       title={t('offline.title')}
-      message={message ?? t('offline.cachedData')}
+      // The banner does not scroll, so a large message would displace the content.
+      message={isLargeText ? '' : (message ?? t('offline.cachedData'))}
       className={className}
     />
   );

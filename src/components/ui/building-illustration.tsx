@@ -31,7 +31,9 @@ export function BuildingIllustration({
   litWindowIndexes = [6],
   isOnGradient,
 }: BuildingIllustrationProps) {
-  const { scheme, colors } = useTheme();
+  const { scheme, colors, isLargeText } = useTheme();
+  if (isLargeText && !isOnGradient) return null;
+
   const palette = ILLUSTRATION_COLORS[isOnGradient ? 'hero' : scheme];
   return (
     <View aria-hidden className="self-center">

@@ -63,7 +63,7 @@ export function Button({
       ) : (
         icon && <Icon name={icon} color={color} size={isCompact ? 17 : 20} />
       )}
-      <Text variant={isCompact ? 'label' : 'button'} color={color} className="shrink text-center">
+      <Text variant={isCompact ? 'toolbar' : 'button'} color={color} className="shrink text-center">
         {label}
       </Text>
     </Touchable>

@@ -38,7 +38,7 @@ export function ChipRow<Value extends string>({
               <View
                 className={clsx('rounded-full px-4 py-2', isSelected ? 'bg-accent' : 'bg-input')}
               >
-                <Text variant="label" color={isSelected ? 'on-accent' : 'foreground-secondary'}>
+                <Text variant="toolbar" color={isSelected ? 'on-accent' : 'foreground-secondary'}>
                   {option.label}
                 </Text>
               </View>

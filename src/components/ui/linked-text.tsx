@@ -6,10 +6,18 @@ import { Text, type TextProps } from './text';
 interface LinkedTextProps extends TextProps {
   text: string;
   linkColor?: ColorName;
+  /** Keeps links out of the focus order. The menu of the button repeats them. */
+  isInsideButton?: boolean;
 }
 
 /** Renders a user's text with tappable addresses, followed by children. */
-export function LinkedText({ text, linkColor = 'link', children, ...props }: LinkedTextProps) {
+export function LinkedText({
+  text,
+  linkColor = 'link',
+  isInsideButton,
+  children,
+  ...props
+}: LinkedTextProps) {
   const { colors } = useTheme();
   return (
     <Text {...props}>
@@ -17,7 +25,7 @@ export function LinkedText({ text, linkColor = 'link', children, ...props }: Lin
         url ? (
           <NativeText
             key={index}
-            accessibilityRole="link"
+            accessibilityRole={isInsideButton ? undefined : 'link'}
             className="underline"
             style={{ color: colors[linkColor] }}
             onPress={() => openUrl(url)}

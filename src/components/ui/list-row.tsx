@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAsyncAction } from '@/hooks/use-async-action';
+import { useTheme } from '@/theme/theme';
 import { joinLabels } from '@/utils/text';
 import { Icon, type IconName } from './icon';
 import { Spinner } from './spinner';
@@ -11,7 +12,7 @@ import { Touchable } from './touchable';
 export interface RowContentProps {
   title: string;
   subtitle?: string;
-  /** Shown in a tile. A row has either icon or leading. */
+  /** Shown in a tile. A row has either icon or leading, and omits both for large text. */
   icon?: IconName;
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -26,11 +27,12 @@ export function RowContent({
   trailing,
   isDestructive,
 }: RowContentProps) {
+  const { isLargeText } = useTheme();
   return (
     <View
       className={clsx('min-h-control flex-row items-center gap-3 px-4', icon ? 'py-2.5' : 'py-3')}
     >
-      {icon && (
+      {icon && !isLargeText && (
         <View
           className={clsx(
             'h-9 w-9 items-center justify-center rounded-xl',
@@ -40,7 +42,7 @@ export function RowContent({
           <Icon name={icon} color={isDestructive ? 'error' : 'link'} size={18} />
         </View>
       )}
-      {leading}
+      {!isLargeText && leading}
       <View className="flex-1">
         <Text variant={leading ? 'name' : 'body'} color={isDestructive ? 'error' : 'foreground'}>
           {title}
@@ -52,6 +54,15 @@ export function RowContent({
         ) : null}
       </View>
       {trailing}
+    </View>
+  );
+}
+
+/** A row that cannot be pressed, as one screen reader stop. */
+export function StaticRow(content: Omit<RowContentProps, 'trailing'>) {
+  return (
+    <View accessible>
+      <RowContent {...content} />
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useTheme } from '@/theme/theme';
 import { Avatar, type AvatarProfile } from './avatar';
 import { Text } from './text';
 
@@ -6,24 +7,32 @@ interface PersonSummaryProps {
   profile: AvatarProfile | undefined;
   name: string;
   details?: string;
-  numberOfLines?: number;
+  /** Limits the text to the two lines that fit a header. */
+  isCompact?: boolean;
 }
 
 /** An avatar beside a name and one line of details. */
-export function PersonSummary({ profile, name, details, numberOfLines }: PersonSummaryProps) {
+export function PersonSummary({ profile, name, details, isCompact }: PersonSummaryProps) {
+  const { isLargeText } = useTheme();
+  const numberOfLines = isCompact ? 1 : undefined;
+  const isScaleCapped = isCompact && isLargeText;
   return (
     <View className="flex-row items-center gap-3">
-      <Avatar profile={profile} />
+      {!isLargeText && <Avatar profile={profile} />}
       <View className="flex-1">
         <Text
-          variant="name"
+          variant={isScaleCapped ? 'navigation' : 'name'}
           color={profile ? 'foreground' : 'foreground-secondary'}
           numberOfLines={numberOfLines}
         >
           {name}
         </Text>
         {details ? (
-          <Text variant="caption" color="foreground-tertiary" numberOfLines={numberOfLines}>
+          <Text
+            variant={isScaleCapped ? 'micro' : 'caption'}
+            color="foreground-tertiary"
+            numberOfLines={numberOfLines}
+          >
             {details}
           </Text>
         ) : null}

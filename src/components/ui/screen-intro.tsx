@@ -14,7 +14,7 @@ export function ScreenIntro({ title, message, emphasis = '', isCentered }: Scree
   const alignment = clsx(isCentered && 'text-center');
   const emphasisIndex = emphasis ? message.indexOf(emphasis) : -1;
   return (
-    <View className="gap-3">
+    <View className={clsx('gap-3', isCentered && 'py-2')}>
       <Text accessibilityRole="header" variant="title" className={alignment}>
         {title}
       </Text>

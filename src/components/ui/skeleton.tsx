@@ -49,7 +49,7 @@ export function RowsSkeleton({ rowCount = 7 }: { rowCount?: number }) {
   );
 }
 
-export function CardsSkeleton({ cardCount = 3 }: { cardCount?: number }) {
+export function CardsSkeleton({ cardCount = 4 }: { cardCount?: number }) {
   return (
     <Skeleton>
       {range(cardCount).map((index) => (

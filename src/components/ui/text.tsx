@@ -8,11 +8,13 @@ export interface TextProps extends NativeTextProps {
 }
 
 export function Text({ variant = 'body', color = 'foreground', style, ...props }: TextProps) {
-  const { colors, textScale } = useTheme();
+  const { colors, textScale, isLargeText } = useTheme();
   return (
     <NativeText
       // textScale already includes the system's font scale.
       allowFontScaling={false}
+      // Android ignores soft hyphens while the frequency is "none".
+      android_hyphenationFrequency={isLargeText ? 'normal' : 'none'}
       style={[getTextStyle(variant, textScale), { color: colors[color] }, style]}
       {...props}
     />
