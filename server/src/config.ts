@@ -1,5 +1,8 @@
+import { omitBy } from 'es-toolkit';
 import path from 'node:path';
 import { z } from 'zod';
+
+export const DEFAULT_DATA_DIRECTORY = 'data';
 
 export interface Config {
   host: string;
@@ -64,14 +67,16 @@ const environmentSchema = z.object({
   ANDROID_CERT_FINGERPRINTS: fingerprintListSchema.optional(),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
-  DATA_DIRECTORY: z.string().default('data'),
+  DATA_DIRECTORY: z.string().default(DEFAULT_DATA_DIRECTORY),
   TRUST_PROXY: z.union([z.coerce.number().int().min(0), z.string()]).default(0),
   RATE_LIMIT_MULTIPLIER: z.coerce.number().positive().default(1),
 });
 
 /** Throws an error that names each missing or invalid variable of environment. */
 export function parseConfig(environment: NodeJS.ProcessEnv): Config {
-  const { data, error } = environmentSchema.safeParse(environment);
+  // An empty value counts as unset; an empty HOST would otherwise bind every interface.
+  const variables = omitBy(environment, (value) => value === '');
+  const { data, error } = environmentSchema.safeParse(variables);
   if (error) throw new Error(`Invalid environment:\n${z.prettifyError(error)}`);
   return {
     host: data.HOST,

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { ApiError } from './errors.js';
+import { normalizeLine, normalizeText } from './normalize-text.js';
 
 export const idSchema = z.uuid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
@@ -11,18 +12,13 @@ export const timestampInputSchema = z.iso
   .datetime({ offset: true, abort: true })
   .overwrite((time) => new Date(time).toISOString());
 
-function normalizeText(text: string): string {
-  return text.toWellFormed().replaceAll('\0', '').normalize().trim();
-}
-
-/** Trimmed, NFC-normalized text. minLength and maxLength count Unicode code points. */
+/** minLength and maxLength count the Unicode code points of the normalized text. */
 export function createTextSchema(minLength: number, maxLength: number) {
   return z.string().overwrite(normalizeText).min(minLength).max(maxLength);
 }
 
-/** Like createTextSchema, with each run of whitespace, line breaks included, as one space. */
+/** Like createTextSchema, for a single line. */
 export function createLineSchema(minLength: number, maxLength: number) {
-  const normalizeLine = (text: string) => normalizeText(text).replace(/\s+/g, ' ');
   return z.string().overwrite(normalizeLine).min(minLength).max(maxLength);
 }
 

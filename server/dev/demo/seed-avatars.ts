@@ -1,4 +1,4 @@
-import { updateProfile } from '../../src/modules/me/service.js';
+import { updateProfile } from '../../src/modules/me/update-profile.js';
 import { AVATARS, NEIGHBORS } from './content/people.js';
 import type { SeedContext } from './context.js';
 import type { ResidentLookup } from './seed-building.js';

@@ -6,7 +6,7 @@ import { sendSignInLink } from '../../src/modules/auth/sign-in-links.js';
 import { verifySignIn } from '../../src/modules/auth/verification.js';
 import { createBuilding } from '../../src/modules/buildings/service.js';
 import type { ProfileRequest } from '../../src/modules/me/schemas.js';
-import { updateProfile } from '../../src/modules/me/service.js';
+import { updateProfile } from '../../src/modules/me/update-profile.js';
 import {
   createJoinRequest,
   decideJoinRequest,

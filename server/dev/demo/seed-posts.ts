@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { setHelpResolved } from '../../src/modules/posts/edit.js';
+import { setHelpResolved } from '../../src/modules/posts/help-status.js';
 import { pinPost } from '../../src/modules/posts/pins.js';
 import { publishPost } from '../../src/modules/posts/publish.js';
 import type { PostRequest } from '../../src/modules/posts/schemas.js';

@@ -1,10 +1,7 @@
 import { difference, isSubset } from 'es-toolkit';
-import { existsSync } from 'node:fs';
-import { mkdir, readFile, writeFile } from 'node:fs/promises';
-import path from 'node:path';
 import { getDatabasePath } from '../db/database.js';
 import { retainAttachedPhotos, writeSnapshot } from '../db/snapshot.js';
-import { deletePhotoFiles, getPhotoFilePath, PHOTO_SIZES } from '../modules/media/files.js';
+import { deletePhotoFiles, readPhotoFile, writePhotoFiles } from '../modules/media/files.js';
 
 const MAX_SNAPSHOT_COUNT = 20;
 
@@ -14,17 +11,10 @@ async function copyPhoto(
   targetDirectory: string,
   mediaPath: string,
 ): Promise<boolean> {
-  for (const size of PHOTO_SIZES) {
-    const sourcePath = getPhotoFilePath(dataDirectory, mediaPath, size);
-    const targetPath = getPhotoFilePath(targetDirectory, mediaPath, size);
-    await mkdir(path.dirname(targetPath), { recursive: true, mode: 0o700 });
-    try {
-      await writeFile(targetPath, await readFile(sourcePath), { mode: 0o600, flush: true });
-    } catch (error) {
-      if (existsSync(sourcePath)) throw error;
-      return false;
-    }
-  }
+  const full = await readPhotoFile(dataDirectory, mediaPath, 'full');
+  const small = await readPhotoFile(dataDirectory, mediaPath, 'small');
+  if (!full || !small) return false;
+  await writePhotoFiles(targetDirectory, mediaPath, { full, small });
   return true;
 }
 
@@ -51,7 +41,7 @@ export async function copyData(dataDirectory: string, targetDirectory: string): 
       await deletePhotoFiles(targetDirectory, mediaPath);
     }
 
-    // A deletion is committed before the files go, so a photo that is missing twice is lost.
+    // A deletion is committed before its files are removed, so a photo missing twice is lost.
     if (isSubset(previousMissingPaths, missingPaths)) return missingPaths;
     copiedPaths = difference(mediaPaths, missingPaths);
     previousMissingPaths = missingPaths;

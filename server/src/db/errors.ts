@@ -1,6 +1,4 @@
-function hasErrorCode(error: unknown, pattern: RegExp): boolean {
-  return error instanceof Error && 'code' in error && pattern.test(String(error.code));
-}
+import { hasErrorCode } from '../error-code.js';
 
 export function isRowPolicyViolation(error: unknown): boolean {
   return hasErrorCode(error, /^SQLITE_CONSTRAINT_TRIGGER$/);

@@ -30,7 +30,7 @@ export interface SignInLinkRow {
   consumed_at: string | null;
 }
 
-export interface SessionRow {
+interface SessionRow {
   id: string;
   user_id: string;
   token_hash: string;
@@ -82,7 +82,7 @@ export interface ResidentRow extends Pick<
   email: string | null;
 }
 
-export interface JoinRequestRow extends Pick<
+interface JoinRequestRow extends Pick<
   MembershipRow,
   'id' | 'user_id' | 'apartment_label' | 'requested_at'
 > {

@@ -33,6 +33,8 @@ export async function writeSnapshot(filename: string, snapshotFilename: string):
 export async function retainAttachedPhotos(snapshotFilename: string): Promise<string[]> {
   const knex = openConnection(snapshotFilename);
   try {
+    // In WAL mode, any reader of the backup would create -wal and -shm files beside it.
+    await knex.raw('PRAGMA journal_mode=DELETE');
     await knex('media').whereNull('attached_at').orWhereNotNull('deleted_at').delete();
     return await knex<MediaRow>('media').pluck('path');
   } finally {

@@ -19,7 +19,7 @@ export interface TransactionRunner {
 export function createTransactionRunner(connection: SqliteConnection): TransactionRunner {
   const runExclusively = pLimit(1);
 
-  async function runBetween<T>(
+  async function runAtomically<T>(
     begin: string,
     commit: string,
     rollback: string,
@@ -53,14 +53,14 @@ export function createTransactionRunner(connection: SqliteConnection): Transacti
     async runTransaction(callback) {
       await assertNotNested();
       return retry(
-        () => runExclusively(() => runBetween('BEGIN', 'COMMIT', 'ROLLBACK', callback)),
+        () => runExclusively(() => runAtomically('BEGIN', 'COMMIT', 'ROLLBACK', callback)),
         BUSY_RETRY,
       );
     },
     async runSavepoint(callback) {
       // Outside a transaction, RELEASE would commit.
       if (!connection.inTransaction) throw new Error('SQLite has rolled back the transaction');
-      return runBetween(
+      return runAtomically(
         'SAVEPOINT write',
         'RELEASE write',
         'ROLLBACK TO write; RELEASE write',

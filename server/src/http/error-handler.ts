@@ -1,12 +1,14 @@
 import type { ErrorRequestHandler } from 'express';
-import type { Context } from '../context.js';
+import type { Logger } from 'pino';
+import type { Config } from '../config.js';
 import { toApiError } from '../error-mapping.js';
 import { renderErrorPage } from '../html/error-page.js';
 import { getRequestLanguage } from './request-language.js';
 
 /** Sends a localized page if isPublicPage or if the client prefers HTML, and JSON otherwise. */
 export function createErrorHandler(
-  { config, logger }: Context,
+  config: Config,
+  logger: Logger,
   { isPublicPage }: { isPublicPage: boolean },
 ): ErrorRequestHandler {
   return (error: unknown, request, response, next) => {

@@ -40,7 +40,6 @@ export const routes: Record<string, Route> = {
   ...commentRoutes,
   ...eventRoutes,
   ...pollRoutes,
-
   ...mediaRoutes,
   ...blockRoutes,
   ...reportRoutes,

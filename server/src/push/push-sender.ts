@@ -25,7 +25,7 @@ export const pushPayloadSchema = z
 
 export type PushPayload = z.infer<typeof pushPayloadSchema>;
 
-export interface PushToken {
+interface PushToken {
   /** Identifies one installation of the app. */
   token: string;
   platform: string;

@@ -4,7 +4,7 @@ import type { Context } from '../context.js';
 import { toApiError } from '../error-mapping.js';
 import { authenticate } from '../modules/auth/sessions.js';
 import { clientEvents } from '../modules/index.js';
-import { rearmUnreadReminder } from '../modules/notifications/unread-reminders.js';
+import { resetUnreadReminder } from '../modules/notifications/unread-reminders.js';
 import type { ClientEvent } from './client-event.js';
 import type { UserSocket } from './realtime.js';
 
@@ -34,11 +34,14 @@ export function acceptSockets(context: Context, httpServer: HttpServer): void {
   io.on('connection', (socket) => {
     const { userId } = socket.data;
     void socket.join(userId);
-    context.tasks.start('rearmUnreadReminder', () =>
-      context.db.runAsSystem((system) => rearmUnreadReminder(system, userId)),
+    context.tasks.start('resetUnreadReminder', () =>
+      context.db.runAsSystem((system) => resetUnreadReminder(system, userId)),
     );
     for (const [name, event] of Object.entries(clientEvents)) {
-      socket.on(name, (...args: unknown[]) => void dispatchEvent(context, socket, event, args));
+      socket.on(
+        name,
+        (...args: unknown[]) => void dispatchEvent(context, socket, name, event, args),
+      );
     }
   });
 }
@@ -47,6 +50,7 @@ export function acceptSockets(context: Context, httpServer: HttpServer): void {
 async function dispatchEvent(
   context: Context,
   socket: UserSocket,
+  eventName: string,
   event: ClientEvent,
   args: unknown[],
 ) {
@@ -55,7 +59,7 @@ async function dispatchEvent(
   try {
     result = await event.handleEvent(context, socket, args[0]);
   } catch (error) {
-    result = toApiError(error, context.logger).toResponse();
+    result = toApiError(error, context.logger.child({ eventName })).toResponse();
   }
   if (isFunction(acknowledge)) acknowledge(result);
 }

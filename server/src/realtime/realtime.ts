@@ -4,7 +4,7 @@ import { fanOut } from './fan-out.js';
 import type { ServerEvents } from './server-events.js';
 
 /** Holds no membership, which can change while the socket is open. */
-export type SocketSession = Pick<Actor, 'userId' | 'sessionId'>;
+type SocketSession = Pick<Actor, 'userId' | 'sessionId'>;
 export type UserSocket = Socket<
   DefaultEventsMap,
   DefaultEventsMap,

@@ -45,6 +45,15 @@ describe('message:read', () => {
     expect(await getConversation(resident)).toMatchObject({ unreadCount: 1, readSequence: 2 });
   });
 
+  it('emits no receipt to a sender who has left the building', async () => {
+    const { admin, adminSocket, markRead } = await startServerWithUnreadMessages();
+    await leaveBuilding(admin);
+
+    await markRead(2);
+
+    expect(await getReceivedPayloads(adminSocket, 'message:read')).toEqual([]);
+  });
+
   it('shows the read position to the sender', async () => {
     const { admin, markRead, getConversation } = await startServerWithUnreadMessages();
 

@@ -38,6 +38,9 @@ describe('parseConfig', () => {
     ['PUBLIC_URL', 'https://palier.example/', { publicUrl: 'https://palier.example' }],
     ['PUBLIC_URL', 'http://localhost:3000', { publicUrl: 'http://localhost:3000' }],
     ['PUBLIC_URL', 'http://[::1]:3000', { publicUrl: 'http://[::1]:3000' }],
+    ['HOST', '', { host: '127.0.0.1' }],
+    ['PORT', '', { port: 3000 }],
+    ['IOS_APP_URL', '', { iosAppUrl: undefined }],
     ['TRUST_PROXY', '2', { trustProxy: 2 }],
     ['TRUST_PROXY', 'loopback', { trustProxy: 'loopback' }],
   ])('parses %s=%s', (name, value, expectedConfig) => {

@@ -1,6 +1,6 @@
 import { describe, expect, it, vi } from 'vitest';
 import { startServerWithConversation } from '../support/chat.js';
-import { createTestPost, requestSignInLink } from '../support/factories.js';
+import { createTestPost, requestSignInLink, signIn } from '../support/factories.js';
 import { sendTestMessage } from '../support/sockets.js';
 import { startTestServer, type TestServer } from '../support/test-server.js';
 
@@ -70,5 +70,60 @@ describe('log', () => {
 
     expect(server.logLines.join('')).toContain('Unexpected error');
     expect(server.logLines.join('')).not.toContain('private-value');
+  });
+});
+
+describe('log entry of an unexpected error', () => {
+  function findErrorEntry(server: TestServer) {
+    return getLogEntries(server).find((entry) => entry.msg === 'Unexpected error');
+  }
+
+  async function logRequestError(error: Error) {
+    const server = await startTestServer();
+    const user = await signIn(server);
+    vi.spyOn(server.db, 'runAsUser').mockRejectedValue(error);
+    await user.api.get('/me').expect(500);
+    return findErrorEntry(server);
+  }
+
+  it('names the operation', async () => {
+    expect(await logRequestError(new Error())).toMatchObject({ operationId: 'getMe' });
+  });
+
+  it('names the socket event', async () => {
+    const { server, adminSocket, conversationId } = await startServerWithConversation();
+    vi.spyOn(server.db, 'runAsUserInBatch').mockRejectedValue(new Error());
+
+    await sendTestMessage(adminSocket, conversationId);
+
+    expect(findErrorEntry(server)).toMatchObject({ eventName: 'message:send' });
+  });
+
+  it('describes the cause', async () => {
+    const properties = { code: 'EACCES', syscall: 'open' };
+    const cause = Object.assign(new Error(), properties);
+
+    const entry = await logRequestError(new Error('Failure', { cause }));
+
+    expect(entry.error.cause).toMatchObject(properties);
+  });
+
+  it('holds no message line that looks like a stack frame', async () => {
+    const entry = await logRequestError(new Error('Meet me\n    at private-value'));
+
+    expect(JSON.stringify(entry)).not.toContain('private-value');
+  });
+
+  it('holds the SQL of a failed query, with placeholders for its values', async () => {
+    const { db } = await startTestServer();
+    const queryError = await db
+      .runAsSystem((system) => system.table('users').whereRaw('unknown = ?', ['private-value']))
+      .catch((error) => error);
+
+    const entry = await logRequestError(queryError);
+
+    expect(entry.error.message).toBe(
+      'select * from `main`.`users` where unknown = ? - no such column: unknown',
+    );
   });
 });

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { DAY_MS } from '../../src/clock.js';
+import { deletePhotoFiles } from '../../src/modules/media/files.js';
 import { matchError, matchFieldError } from '../support/errors.js';
 import {
   createTestApplicant,
@@ -30,6 +31,14 @@ describe('GET /media/:path', () => {
     const path = await uploadTestPhoto(resident);
 
     expect(await getPhotoStatuses(path, [resident, admin])).toEqual([200, 404]);
+  });
+
+  it('returns 404 if the file is missing from the data directory', async () => {
+    const { server, resident } = await startServerWithBuilding();
+    const path = await uploadTestPhoto(resident);
+    await deletePhotoFiles(server.config.dataDirectory, path);
+
+    expect(await resident.api.get(`/media/${path}`)).toMatchObject(matchError(404, 'not_found'));
   });
 
   it('serves a chat photo to both members, and not to an admin', async () => {

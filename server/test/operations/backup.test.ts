@@ -1,11 +1,14 @@
+import Sqlite from 'better-sqlite3';
 import { mkdir, readdir, stat, symlink } from 'node:fs/promises';
 import path from 'node:path';
 import { describe, expect, it, vi } from 'vitest';
+import { getDatabasePath } from '../../src/db/database.js';
 import { retainAttachedPhotos } from '../../src/db/snapshot.js';
 import { deletePhotoFiles } from '../../src/modules/media/files.js';
 import { RETENTION_MS } from '../../src/retention.js';
 import { startServerWithBuilding } from '../support/factories.js';
-import { createTemporaryDirectory, startTestServer } from '../support/test-server.js';
+import { createTemporaryDirectory } from '../support/directories.js';
+import { startTestServer } from '../support/test-server.js';
 import { createPhotoPost, createTestBackup, DISK_FULL_ERROR } from './support.js';
 
 vi.mock('../../src/db/snapshot.js', { spy: true });
@@ -38,6 +41,14 @@ describe('createBackup', () => {
     const names = ['.', ...(await readdir(directory, { recursive: true }))];
     const stats = await Promise.all(names.map((name) => stat(path.join(directory, name))));
     expect(new Set(stats.map(({ mode }) => mode & 0o777))).toEqual(new Set([0o700, 0o600]));
+  });
+
+  it('writes a database that a reader opens without -wal and -shm files', async () => {
+    const { directory } = await createTestBackup(await startTestServer());
+
+    new Sqlite(getDatabasePath(directory), { readonly: true }).exec('SELECT * FROM users').close();
+
+    expect(await readdir(directory)).toEqual(['palier.sqlite']);
   });
 
   it('names the copy as incomplete until it has finished', async () => {

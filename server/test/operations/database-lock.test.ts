@@ -3,7 +3,7 @@ import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { getDatabasePath, openDatabase } from '../../src/db/database.js';
 import type { SystemTransaction } from '../../src/db/transaction.js';
 import { createUserRow } from '../support/rows.js';
-import { createTemporaryDirectory } from '../support/test-server.js';
+import { createTemporaryDirectory } from '../support/directories.js';
 
 async function openTwoConnections() {
   const dataDirectory = await createTemporaryDirectory();
@@ -26,7 +26,7 @@ describe('a transaction', () => {
     otherConnection.exec('BEGIN IMMEDIATE');
 
     const updatedRowCount = db.runAsSystem(callback);
-    await vi.waitUntil(() => callback.mock.calls.length > 1);
+    await expect.poll(() => callback.mock.calls.length).toBeGreaterThan(1);
     otherConnection.exec('COMMIT');
 
     expect(await updatedRowCount).toBe(1);

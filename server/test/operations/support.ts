@@ -3,11 +3,8 @@ import supertest from 'supertest';
 import { createBackup, type Backup } from '../../src/backup/create-backup.js';
 import { createTestPost, type TestUser } from '../support/factories.js';
 import { uploadTestPhoto } from '../support/photos.js';
-import {
-  createTemporaryDirectory,
-  startTestServer,
-  type TestServer,
-} from '../support/test-server.js';
+import { createTemporaryDirectory } from '../support/directories.js';
+import { startTestServer, type TestServer } from '../support/test-server.js';
 
 export const DISK_FULL_ERROR = Object.assign(new Error('no space left on device'), {
   code: 'ENOSPC',

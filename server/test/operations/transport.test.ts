@@ -20,6 +20,20 @@ describe('HSTS', () => {
   });
 });
 
+describe('upgrade-insecure-requests', () => {
+  it.each([
+    { publicUrl: 'https://palier.example', isSet: true },
+    { publicUrl: 'http://localhost', isSet: false },
+  ])('is set for $publicUrl: $isSet', async ({ publicUrl, isSet }) => {
+    const server = await startTestServer({ PUBLIC_URL: publicUrl });
+
+    const response = await server.api.get('/account/delete');
+
+    const policy = response.get('Content-Security-Policy');
+    expect(policy?.includes('upgrade-insecure-requests')).toBe(isSet);
+  });
+});
+
 describe('size limits', () => {
   it('accepts a JSON body of MAX_JSON_BODY_BYTES', async () => {
     expect((await postJsonBody(MAX_JSON_BODY_BYTES)).status).toBe(204);

@@ -37,6 +37,16 @@ describe('PUT /posts/:id', () => {
     expect(response).toMatchObject(matchFieldError('text'));
   });
 
+  it('accepts a blank text in a post that has a photo', async () => {
+    const { resident } = await startServerWithBuilding();
+    const path = await uploadTestPhoto(resident);
+    const post = await createTestPost(resident, { photoPaths: [path] });
+
+    const { body } = await resident.api.put(`/posts/${post.id}`).send({ text: ' ' });
+
+    expect(body).toMatchObject({ text: '', photos: [{ path }] });
+  });
+
   it('emits post:updated to the building', async () => {
     const { resident, admin, post, postUrl } = await startServerWithPost();
     const socket = await connectSocket(admin);

@@ -1,4 +1,6 @@
+import { range } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
+import { RATE_LIMITS } from '../../src/rate-limiter.js';
 import { getPost, listFeedIds, pinPost, startServerWithPost } from '../support/content.js';
 import { matchError } from '../support/errors.js';
 import {
@@ -8,6 +10,7 @@ import {
   type TestUser,
 } from '../support/factories.js';
 import { clearNotifications, listMails, updatePrefs } from '../support/notifications.js';
+import { exhaustLimit } from '../support/rate-limits.js';
 
 async function createPinnedPosts(admin: TestUser, postCount: number) {
   const postIds: string[] = [];
@@ -87,5 +90,37 @@ describe('notice mail', () => {
     await pinPost(admin, postId, { shouldMail: true }).expect(200);
 
     expect(await listMails(server)).toEqual([]);
+  });
+});
+
+describe('notice mail limit', () => {
+  function repeatPinUpToLimit(admin: TestUser, postId: string) {
+    const attempts = range(RATE_LIMITS.noticeMailPerBuilding.points);
+    return Promise.all(attempts.map(() => pinPost(admin, postId, { shouldMail: true })));
+  }
+
+  it('does not count a refused pin', async () => {
+    const { admin, postId } = await startServerWithNotice();
+    const [pinnedId] = await createPinnedPosts(admin, 3);
+    await repeatPinUpToLimit(admin, postId);
+    await admin.api.delete(`/posts/${pinnedId}/pin`).expect(200);
+
+    expect(await pinPost(admin, postId, { shouldMail: true })).toMatchObject({ status: 200 });
+  });
+
+  it('does not count a retry', async () => {
+    const { admin, postId } = await startServerWithNotice();
+    await repeatPinUpToLimit(admin, (await createTestPost(admin)).id);
+
+    expect(await pinPost(admin, postId, { shouldMail: true })).toMatchObject({ status: 200 });
+  });
+
+  it('leaves the post unpinned once exceeded', async () => {
+    const { server, building, admin, postId } = await startServerWithNotice();
+    await exhaustLimit(server, 'noticeMailPerBuilding', building.id);
+
+    await pinPost(admin, postId, { shouldMail: true }).expect(429);
+
+    expect(await getPost(admin, postId)).toMatchObject({ pinnedAt: null });
   });
 });

@@ -5,7 +5,7 @@ import { beforeAll, describe, expect, it } from 'vitest';
 import { SERVER_DIRECTORY } from '../../dev/production-process.js';
 import { createTestConversation, createTestPost, getMe } from '../support/factories.js';
 import { connectSocket, getReceivedPayloads, sendTestMessage } from '../support/sockets.js';
-import { createTemporaryDirectory } from '../support/test-server.js';
+import { createTemporaryDirectory } from '../support/directories.js';
 import { createNeighbors, runScript, signInFromMail, startProductionServer } from './support.js';
 
 beforeAll(async () => {

@@ -7,7 +7,8 @@ import { startSmtpServer } from '../../dev/inbox/smtp-server.js';
 import { SERVER_DIRECTORY, startProductionProcess } from '../../dev/production-process.js';
 import type { Mail } from '../../src/mail/mailer.js';
 import { decideRequest, type TestUser } from '../support/factories.js';
-import { createTemporaryDirectory, TEST_ENVIRONMENT } from '../support/test-server.js';
+import { createTemporaryDirectory } from '../support/directories.js';
+import { TEST_ENVIRONMENT } from '../support/test-server.js';
 
 /** Starts the built entry and an SMTP server, and stops both when the current test ends. */
 export async function startProductionServer(environment: NodeJS.ProcessEnv = {}) {

@@ -2,6 +2,7 @@ import { onTestFinished } from 'vitest';
 import { openDatabase } from '../../src/db/database.js';
 import type { MembershipStatus, Tables, Views } from '../../src/db/rows.js';
 import type { SystemTransaction } from '../../src/db/transaction.js';
+import { createDataDirectory } from './directories.js';
 import {
   createBuildingRow,
   createConversationRow,
@@ -13,7 +14,6 @@ import {
   createUserRow,
   TIMESTAMP,
 } from './rows.js';
-import { createTemporaryDirectory } from './test-server.js';
 
 export const POLICY_VIOLATION = 'row_policy_violation';
 
@@ -58,7 +58,7 @@ async function seedRows(system: SystemTransaction) {
  * who has read it. Each query of queryAs(userId) runs in its own runAsUser transaction.
  */
 export async function openPolicyDatabase() {
-  const db = await openDatabase(await createTemporaryDirectory());
+  const db = await openDatabase(await createDataDirectory());
   onTestFinished(() => db.close());
   await db.runAsSystem(seedRows);
 

@@ -3,7 +3,7 @@ import { onTestFinished } from 'vitest';
 import { migrations } from '../../migrations/index.js';
 import { getDatabasePath } from '../../src/db/database.js';
 import { migrateDatabase } from '../../src/db/migrate.js';
-import { createTemporaryDirectory } from './test-server.js';
+import { createTemporaryDirectory } from './directories.js';
 
 /** Applies migrationList to a new file, and opens it without row policies. */
 export async function openMigratedConnection(migrationList = migrations) {

@@ -1,6 +1,3 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import supertest from 'supertest';
 import { onTestFinished } from 'vitest';
 import { createFakePushSender } from '../../dev/fake-push-sender.js';
@@ -10,6 +7,7 @@ import { createLogger } from '../../src/logger.js';
 import { createSocketPushSender } from '../../src/push/socket-push-sender.js';
 import { createRealtime } from '../../src/realtime/realtime.js';
 import { createServer } from '../../src/server.js';
+import { createDataDirectory } from './directories.js';
 import { createFakeClock, createFakeMailer } from './fakes.js';
 
 export const TEST_ENVIRONMENT = {
@@ -21,18 +19,11 @@ export const TEST_ENVIRONMENT = {
   PORT: '0',
 };
 
-/** Creates a directory that is deleted when the current test ends. */
-export async function createTemporaryDirectory() {
-  const directory = await mkdtemp(path.join(tmpdir(), 'palier-test-'));
-  onTestFinished(() => rm(directory, { recursive: true, force: true }));
-  return directory;
-}
-
-/** Starts a server on an empty SQLite file, and stops it when the current test ends. */
+/** Starts a server on an empty database, and stops it when the current test ends. */
 export async function startTestServer(environment: NodeJS.ProcessEnv = {}) {
   const config = parseConfig({
     ...TEST_ENVIRONMENT,
-    DATA_DIRECTORY: await createTemporaryDirectory(),
+    DATA_DIRECTORY: await createDataDirectory(),
     ...environment,
   });
   const clock = createFakeClock();

@@ -1,7 +1,9 @@
 import { getTimestamp, type Clock } from '../../clock.js';
 import type { Context } from '../../context.js';
 import type { SystemTransaction } from '../../db/transaction.js';
-import { announceDeparture, endMembership } from '../memberships/departure.js';
+import { prepareCancellations } from '../events/notifications.js';
+import { endMembership, notifyAboutDeparture } from '../memberships/departure.js';
+import { notifyUsers } from '../notifications/notify.js';
 import { erasePhotos, eraseWrittenContent } from './erase-content.js';
 import type { DeletionOptions } from './schemas.js';
 
@@ -12,20 +14,27 @@ export async function deleteAccount(
   { content }: DeletionOptions,
 ): Promise<void> {
   const { db, clock, realtime } = context;
-  const { formerNeighborIds, departure, sessionIds } = await db.runAsSystem(async (system) => {
-    const result = {
-      formerNeighborIds: await listFormerNeighborIds(system, userId),
-      departure: await endMembership(system, clock, userId),
-      sessionIds: await system.table('sessions').where({ user_id: userId }).pluck('id'),
-    };
-    if (content === 'delete') await eraseWrittenContent(system, clock, userId);
-    await erasePhotos(system, clock, userId);
-    await erasePersonalData(system, clock, userId);
-    return result;
-  });
+  const { formerNeighborIds, departure, sessionIds, cancellations } = await db.runAsSystem(
+    async (system) => {
+      const result = {
+        formerNeighborIds: await listFormerNeighborIds(system, userId),
+        departure: await endMembership(system, clock, userId),
+        sessionIds: await system.table('sessions').where({ user_id: userId }).pluck('id'),
+        cancellations:
+          content === 'delete'
+            ? await prepareCancellations(system, clock, { author_id: userId })
+            : [],
+      };
+      if (content === 'delete') await eraseWrittenContent(system, clock, userId);
+      await erasePhotos(system, clock, userId);
+      await erasePersonalData(system, clock, userId);
+      return result;
+    },
+  );
   realtime.disconnectSessions(userId, sessionIds);
-  if (departure) announceDeparture(context, departure);
+  if (departure) notifyAboutDeparture(context, departure);
   realtime.emit(formerNeighborIds, 'members:changed', {});
+  for (const cancellation of cancellations) notifyUsers(context, cancellation);
 }
 
 /** Lists the residents of the user's former buildings, whose apps still show the user's content. */

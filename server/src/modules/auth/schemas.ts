@@ -1,11 +1,12 @@
 import { z } from 'zod';
+import { normalizeCode } from '../../normalize-text.js';
+import { isEmailAddress, normalizeEmailAddress } from './email-address.js';
 
 export const emailSchema = z
   .string()
-  .trim()
-  .toLowerCase()
+  .overwrite(normalizeEmailAddress)
   .max(254)
-  .regex(z.regexes.email, 'is not an email address');
+  .refine(isEmailAddress, 'is not an email address');
 
 export const tokenSchema = z.object({ token: z.string().min(1).max(200) });
 
@@ -15,7 +16,7 @@ export const signInLinkRequestSchema = z
 
 const codeSchema = z
   .string()
-  .overwrite((code) => code.replace(/[\s-]/g, ''))
+  .overwrite(normalizeCode)
   .regex(/^\d{8}$/, 'must have 8 digits');
 
 export const verifyRequestSchema = tokenSchema

@@ -31,7 +31,7 @@ async function verifyToken(
   language: Language,
 ): Promise<Session> {
   const session = await db.runAsSystem((system) =>
-    redeemLink(system, clock, { token_hash: hashToken(token) }, language),
+    consumeLink(system, clock, { token_hash: hashToken(token) }, language),
   );
   if (!session) throw new ApiError('link_expired', 'token is unknown, used or expired');
   return session;
@@ -55,7 +55,7 @@ async function verifyCode(
         { field: 'code' },
       );
     }
-    const newSession = await redeemLink(
+    const newSession = await consumeLink(
       system,
       clock,
       { email, code_hash: hashToken(code) },
@@ -72,7 +72,7 @@ async function verifyCode(
 }
 
 /** If a valid link matches criteria, consumes all links of its address and creates a session. */
-async function redeemLink(
+async function consumeLink(
   system: SystemTransaction,
   clock: Clock,
   criteria: Partial<SignInLinkRow>,

@@ -1,5 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { z } from 'zod';
+import { normalizeCode } from '../../normalize-text.js';
 
 const INVITE_CODE_LENGTH = 8;
 /** Omits 0, O, 1, I and L, which are easily confused. */
@@ -7,7 +8,7 @@ const INVITE_CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 
 export const inviteCodeSchema = z
   .string()
-  .overwrite((code) => code.replace(/[\s\p{Dash}]/gu, '').toUpperCase())
+  .overwrite(normalizeCode)
   .length(INVITE_CODE_LENGTH, `must have ${INVITE_CODE_LENGTH} letters or digits`)
   .meta({ description: 'Letter case, spaces and dashes are ignored.' });
 

@@ -32,7 +32,7 @@ export async function deleteOwnMessage(
     if (row.sender_id !== userId) throw new ApiError('forbidden', 'The user is not the sender');
     return eraseMessage(trx, context.clock, messageId);
   });
-  await announceDeletion(context, deletion);
+  await completeDeletion(context, deletion);
 }
 
 /** Runs as the system, because the admin who resolves the report cannot read the conversation. */
@@ -40,7 +40,7 @@ export async function deleteReportedMessage(context: Context, messageId: string)
   const deletion = await context.db.runAsSystem((system) =>
     eraseMessage(system, context.clock, messageId),
   );
-  await announceDeletion(context, deletion);
+  await completeDeletion(context, deletion);
 }
 
 async function eraseMessage(trx: Transaction, clock: Clock, id: string): Promise<Deletion> {
@@ -62,7 +62,7 @@ async function eraseMessage(trx: Transaction, clock: Clock, id: string): Promise
   });
 }
 
-async function announceDeletion(
+async function completeDeletion(
   context: Context,
   { message, recipientIds }: Deletion,
 ): Promise<void> {

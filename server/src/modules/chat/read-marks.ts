@@ -1,6 +1,6 @@
 import { getTimestamp } from '../../clock.js';
 import type { Context } from '../../context.js';
-import { rearmUnreadReminder } from '../notifications/unread-reminders.js';
+import { resetUnreadReminder } from '../notifications/unread-reminders.js';
 import { requireConversation } from './access.js';
 import type { ReadReceipt, ReadRequest } from './schemas.js';
 
@@ -22,8 +22,13 @@ export async function markConversationRead(
       sequence: newSequence,
       last_read_at: getTimestamp(clock),
     });
-    await trx.runAsSystem((system) => rearmUnreadReminder(system, userId));
-    return { sequence: newSequence, recipientIds: [conversation.neighbor_id, userId] };
+    await trx.runAsSystem((system) => resetUnreadReminder(system, userId));
+    // A neighbor whose membership has ended can still have an open socket.
+    const residentIds = await trx
+      .from('residents')
+      .whereIn('user_id', [conversation.neighbor_id, userId])
+      .pluck('user_id');
+    return { sequence: newSequence, recipientIds: residentIds };
   });
   const receipt = { conversationId, userId, sequence };
   realtime.emit(recipientIds, 'message:read', receipt);

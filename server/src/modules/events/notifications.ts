@@ -1,9 +1,10 @@
-import { getTimestamp } from '../../clock.js';
+import { getTimestamp, type Clock } from '../../clock.js';
 import type { Context } from '../../context.js';
+import type { PostRow } from '../../db/feed-rows.js';
 import type { SystemTransaction } from '../../db/transaction.js';
 import type { PushPayload } from '../../push/push-sender.js';
-import { notifyUsers } from '../notifications/notify.js';
-import { REMINDER_LEAD_MS } from './records.js';
+import { notifyUsers, type Notification } from '../notifications/notify.js';
+import { isEventOpen, REMINDER_LEAD_MS } from './records.js';
 
 /** Lists the current residents who are going, except those who blocked the event's author. */
 function listRecipientIds(system: SystemTransaction, postId: string): Promise<string[]> {
@@ -31,6 +32,29 @@ export function notifyAttendees(
     );
     notifyUsers(context, { senderId, recipientIds, toggle: 'posts', payload });
   });
+}
+
+/**
+ * Returns one notification for each open event among the posts that match postFilter. Call it
+ * before erasing the posts, and pass the results to notifyUsers after the commit.
+ */
+export async function prepareCancellations(
+  system: SystemTransaction,
+  clock: Clock,
+  postFilter: Partial<PostRow>,
+): Promise<Notification[]> {
+  const posts = system.table('posts').where(postFilter);
+  const events = await system.table('events').whereIn('post_id', posts.select('id'));
+  const notifications: Notification[] = [];
+  for (const event of events) {
+    if (!isEventOpen(event, clock)) continue;
+    notifications.push({
+      recipientIds: await listRecipientIds(system, event.post_id),
+      toggle: 'posts',
+      payload: { type: 'eventCancelled', subject: event.title, targetId: event.post_id },
+    });
+  }
+  return notifications;
 }
 
 export async function sendEventReminders(context: Context): Promise<void> {

@@ -27,7 +27,7 @@ function toColumns({ title, startsAt, endsAt, location }: EventRequest) {
 }
 
 /** Validates a new start time, and returns reminded_at: an event this close needs no reminder. */
-function planReminder(clock: Clock, startsAt: string): string | null {
+function computeRemindedAt(clock: Clock, startsAt: string): string | null {
   if (startsAt <= getTimestamp(clock)) throw createFieldError('event.startsAt', 'is in the past');
   return startsAt <= getTimestamp(clock, REMINDER_LEAD_MS) ? getTimestamp(clock) : null;
 }
@@ -41,7 +41,7 @@ export async function insertEvent(
   await trx.insert('events', {
     ...toColumns(request),
     post_id: postId,
-    reminded_at: planReminder(clock, request.startsAt),
+    reminded_at: computeRemindedAt(clock, request.startsAt),
   });
 }
 
@@ -64,7 +64,9 @@ export async function updateEvent(
     {
       ...changes,
       revision: event.revision + 1,
-      reminded_at: changes.starts_at ? planReminder(clock, changes.starts_at) : event.reminded_at,
+      reminded_at: changes.starts_at
+        ? computeRemindedAt(clock, changes.starts_at)
+        : event.reminded_at,
     },
   );
   return changedColumns;

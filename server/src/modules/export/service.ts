@@ -1,8 +1,7 @@
 import { toCamelCaseKeys } from 'es-toolkit';
-import { readFile } from 'node:fs/promises';
 import { setImmediate } from 'node:timers/promises';
 import type { Context } from '../../context.js';
-import { getPhotoFilePath } from '../media/files.js';
+import { readPhotoFile } from '../media/files.js';
 import { createMessageDataset, DATASETS, type Dataset } from './datasets.js';
 import type { ZipEntry } from './write-zip.js';
 
@@ -22,7 +21,7 @@ export async function* readExportEntries(
     yield createJsonEntry(`messages/${id}`, createMessageDataset(id));
   }
   for await (const { path } of readRows(context, userId, DATASETS.photos)) {
-    const content = await readPhotoFile(context, path);
+    const content = await readPhotoFile(context.config.dataDirectory, path, 'full');
     if (content) yield { path: `photos/${path}`, content, shouldCompress: false };
   }
 }
@@ -51,14 +50,4 @@ async function* serializeRows(rows: AsyncIterable<object>): AsyncGenerator<strin
     separator = ',';
   }
   yield '\n]\n';
-}
-
-/** Resolves to undefined if the file was deleted after its row was read, or is not yet written. */
-async function readPhotoFile({ config }: Context, path: string): Promise<Buffer | undefined> {
-  try {
-    return await readFile(getPhotoFilePath(config.dataDirectory, path, 'full'));
-  } catch (error) {
-    if (error instanceof Error && 'code' in error && error.code === 'ENOENT') return undefined;
-    throw error;
-  }
 }

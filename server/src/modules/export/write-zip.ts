@@ -1,6 +1,7 @@
 import { Readable, type Writable } from 'node:stream';
 import { finished, pipeline } from 'node:stream/promises';
 import { ZipFile } from 'yazl';
+import { hasErrorCode } from '../../error-code.js';
 
 export interface ZipEntry {
   path: string;
@@ -23,7 +24,7 @@ export async function writeZip(
     ]);
   } catch (error) {
     abortController.abort();
-    if (!isPrematureClose(error)) throw error;
+    if (!hasErrorCode(error, /^ERR_STREAM_PREMATURE_CLOSE$/)) throw error;
   }
 }
 
@@ -38,8 +39,4 @@ async function addEntries(
     await finished(source);
   }
   zipFile.end();
-}
-
-function isPrematureClose(error: unknown): boolean {
-  return error instanceof Error && 'code' in error && error.code === 'ERR_STREAM_PREMATURE_CLOSE';
 }

@@ -1,6 +1,7 @@
 import { defineRoute } from '../../http/route.js';
 import { languageRequestSchema, meSchema, profileRequestSchema } from './schemas.js';
-import { getMe, setLanguage, updateProfile } from './service.js';
+import { getMe, setLanguage } from './service.js';
+import { updateProfile } from './update-profile.js';
 
 export const meRoutes = {
   getMe: defineRoute({

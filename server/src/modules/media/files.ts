@@ -1,5 +1,6 @@
-import { mkdir, rm, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { hasErrorCode } from '../../error-code.js';
 import type { PhotoSize } from './schemas.js';
 
 export const PHOTO_SIZES: PhotoSize[] = ['full', 'small'];
@@ -14,6 +15,20 @@ export function getPhotoFilePath(
   return path.join(dataDirectory, 'media', fileName);
 }
 
+/** Resolves to undefined if the file does not exist: it is deleted, lost or not yet written. */
+export async function readPhotoFile(
+  dataDirectory: string,
+  mediaPath: string,
+  size: PhotoSize,
+): Promise<Buffer | undefined> {
+  try {
+    return await readFile(getPhotoFilePath(dataDirectory, mediaPath, size));
+  } catch (error) {
+    if (hasErrorCode(error, /^ENOENT$/)) return undefined;
+    throw error;
+  }
+}
+
 export async function writePhotoFiles(
   dataDirectory: string,
   mediaPath: string,
@@ -21,8 +36,8 @@ export async function writePhotoFiles(
 ): Promise<void> {
   for (const size of PHOTO_SIZES) {
     const filePath = getPhotoFilePath(dataDirectory, mediaPath, size);
-    await mkdir(path.dirname(filePath), { recursive: true });
-    await writeFile(filePath, files[size], { flush: true });
+    await mkdir(path.dirname(filePath), { recursive: true, mode: 0o700 });
+    await writeFile(filePath, files[size], { mode: 0o600, flush: true });
   }
 }
 

@@ -5,7 +5,7 @@ import { ApiError } from '../../errors.js';
 import { createFieldError, parseInput } from '../../validation.js';
 import { uploadFieldsSchema } from './schemas.js';
 
-export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
+const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
 
 // Held in memory, so that a refused or interrupted upload leaves nothing on disk.
 const parseMultipart = promisify(

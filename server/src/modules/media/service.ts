@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
 import { getTimestamp } from '../../clock.js';
 import type { Context } from '../../context.js';
 import { requireRow } from '../../errors.js';
 import { createMembershipRequiredError } from '../auth/access.js';
 import type { Actor } from '../auth/sessions.js';
 import { encodePhoto } from './encode-photo.js';
-import { deletePhotoFiles, getPhotoFilePath, writePhotoFiles } from './files.js';
+import { deletePhotoFiles, readPhotoFile, writePhotoFiles } from './files.js';
 import type { Upload } from './multipart.js';
 import type { Photo, PhotoSize } from './schemas.js';
 
@@ -54,7 +53,9 @@ export async function readPhoto(
   size: PhotoSize,
 ): Promise<Buffer> {
   await authorizePhoto(context, actor, path);
-  return readFile(getPhotoFilePath(context.config.dataDirectory, path, size));
+  const bytes = await readPhotoFile(context.config.dataDirectory, path, size);
+  if (!bytes) context.logger.warn({ path, size }, 'Photo file is missing');
+  return requireRow(bytes, `The file of photo ${path}`);
 }
 
 /** Deletes the files of each photo that is marked as deleted, and then its row. */

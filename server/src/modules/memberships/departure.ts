@@ -20,7 +20,7 @@ export async function leaveBuilding(context: Context, userId: string): Promise<v
   const departure = await context.db.runAsSystem((system) =>
     endMembership(system, context.clock, userId),
   );
-  if (departure) announceDeparture(context, departure);
+  if (departure) notifyAboutDeparture(context, departure);
 }
 
 export async function endMembership(
@@ -71,7 +71,7 @@ async function archiveBuilding(
   return applicantIds;
 }
 
-export function announceDeparture(context: Context, departure: Departure): void {
+export function notifyAboutDeparture(context: Context, departure: Departure): void {
   const { userId, buildingId, residentIds, successorIds, rejectedIds } = departure;
   context.realtime.emit([userId, ...successorIds, ...rejectedIds], 'me:changed', {});
   context.realtime.emit(residentIds, 'members:changed', {});

@@ -20,7 +20,7 @@ export async function scheduleUnreadReminder(
 }
 
 /** Records that the user is back, which allows one more mail. */
-export async function rearmUnreadReminder(
+export async function resetUnreadReminder(
   system: SystemTransaction,
   userId: string,
 ): Promise<void> {

@@ -5,7 +5,7 @@ import { listResidentIds } from '../directory/residents.js';
 import { readPost, requirePostRow } from './assemble.js';
 import type { Post } from './schemas.js';
 
-/** Runs applyChange on a visible post, tells the building, and returns the changed post. */
+/** Runs applyChange on a visible post, emits post:updated, and returns the changed post. */
 export async function changePost(
   { db, realtime }: Context,
   userId: string,

@@ -11,7 +11,7 @@ export function getFullText({ text, event, poll }: Post): string {
   return compact([event?.title, event?.location, text, ...optionLabels]).join('\n');
 }
 
-/** Runs after the author writes a post: checks that it says something, and indexes it for search. */
+/** Runs after the author writes a post: rejects an empty one, and indexes it for search. */
 export async function finalizeContent(trx: Transaction, postId: string): Promise<Post> {
   const post = await readPost(trx, postId);
   const { kind, text, photos } = post;

@@ -3,7 +3,7 @@ import type { Context } from '../../context.js';
 import type { Transaction } from '../../db/transaction.js';
 import type { ResidentActor } from '../auth/access.js';
 import { listResidentIds } from '../directory/residents.js';
-import { isEventOpen } from '../events/records.js';
+import { prepareCancellations } from '../events/notifications.js';
 import { markPhotosDeleted } from '../media/attachments.js';
 import { purgeDeletedPhotos } from '../media/service.js';
 import { notifyUsers } from '../notifications/notify.js';
@@ -26,25 +26,21 @@ export async function deletePost(
   postId: string,
 ): Promise<void> {
   const { db, clock, realtime } = context;
-  const { residentIds, event, attendeeIds } = await db.runAsUser(actor.userId, async (trx) => {
+  const { residentIds, cancellations } = await db.runAsUser(actor.userId, async (trx) => {
     assertAuthorOrAdmin(await requirePostRow(trx, postId), actor);
-    const audience = {
+    const result = {
       residentIds: await listResidentIds(trx),
-      event: await trx.from('events').where({ post_id: postId }).first(),
-      attendeeIds: await trx.from('attendees').where({ post_id: postId }).pluck('user_id'),
+      cancellations: await trx.runAsSystem((system) =>
+        prepareCancellations(system, clock, { id: postId }),
+      ),
     };
     await erasePost(trx, clock, postId);
-    return audience;
+    return result;
   });
 
   realtime.emit(residentIds, 'post:deleted', { postId });
-  if (event && isEventOpen(event, clock)) {
-    notifyUsers(context, {
-      senderId: actor.userId,
-      recipientIds: attendeeIds,
-      toggle: 'posts',
-      payload: { type: 'eventCancelled', subject: event.title, targetId: postId },
-    });
+  for (const cancellation of cancellations) {
+    notifyUsers(context, { ...cancellation, senderId: actor.userId });
   }
   await purgeDeletedPhotos(context);
 }

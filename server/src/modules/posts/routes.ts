@@ -1,8 +1,9 @@
 import { defineRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../validation.js';
 import { deletePost } from './delete.js';
-import { editPost, setHelpResolved } from './edit.js';
+import { editPost } from './edit.js';
 import { getPost, listFeed } from './feed.js';
+import { setHelpResolved } from './help-status.js';
 import { pinPost, unpinPost } from './pins.js';
 import { POST_CHANGE_ROUTE } from './post-change-route.js';
 import { publishPost } from './publish.js';
