@@ -17,7 +17,7 @@ export default function ChatScreen() {
   return (
     <KeyboardScreen key={conversationId}>
       {query.data ? <ChatHeader conversation={query.data} /> : <StackHeader />}
-      <OfflineBanner message={t('offline.messages')} className="mx-4 mt-3" />
+      <OfflineBanner message={t('offline.messages')} className="mx-4 my-3" />
       <QueryContent query={query} skeleton={<ChatSkeleton />} notFoundTitle={t('chat.notFound')}>
         {(conversation) => (
           <>

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import { test, waitUntilStable } from './open-scene';
 import { SCENES } from './scenes';
@@ -22,23 +23,35 @@ function scrollToEnd(page: Page) {
   });
 }
 
-async function captureColorSchemes(page: Page, imageName: string) {
+/** Lists one image file for each color scheme of the running project. */
+function listImages(imageName: string) {
   const { name, metadata } = test.info().project;
-  for (const colorScheme of metadata.colorSchemes) {
+  const colorSchemes: ('dark' | 'light')[] = metadata.colorSchemes;
+  return colorSchemes.map((colorScheme) => ({
+    colorScheme,
+    filePath: path.join(OUTPUT_DIRECTORY, `${name}-${colorScheme}`, `${imageName}.png`),
+  }));
+}
+
+async function captureImages(page: Page, imageName: string) {
+  for (const { colorScheme, filePath } of listImages(imageName)) {
     await page.emulateMedia({ colorScheme });
     await waitUntilStable(page);
-    await page.screenshot({
-      path: path.join(OUTPUT_DIRECTORY, `${name}-${colorScheme}`, `${imageName}.png`),
-    });
+    await page.screenshot({ path: filePath });
   }
+}
+
+function deleteImages(imageName: string) {
+  return Promise.all(listImages(imageName).map(({ filePath }) => rm(filePath, { force: true })));
 }
 
 for (const scene of SCENES) {
   test(scene.name, async ({ openScene }) => {
     const page = await openScene(scene);
-    await captureColorSchemes(page, scene.name);
-    if ((await scrollToEnd(page)) >= MIN_SCROLL_DISTANCE) {
-      await captureColorSchemes(page, `${scene.name}.scrolled`);
-    }
+    await captureImages(page, scene.name);
+
+    const scrolledName = `${scene.name}.scrolled`;
+    if ((await scrollToEnd(page)) >= MIN_SCROLL_DISTANCE) await captureImages(page, scrolledName);
+    else await deleteImages(scrolledName);
   });
 }

@@ -50,8 +50,9 @@ const TYPE_STYLES = {
   button: { fontFamily: 'Inter_700Bold', fontSize: 16, lineHeight: 22, maxScale: 1.6 },
   name: { fontFamily: 'Inter_600SemiBold', fontSize: 16, lineHeight: 23 },
   body: { fontFamily: 'Inter_400Regular', fontSize: 16, lineHeight: 23 },
+  search: { fontFamily: 'Inter_400Regular', fontSize: 16, lineHeight: 23, maxScale: 1.4 },
   label: { fontFamily: 'Inter_600SemiBold', fontSize: 14, lineHeight: 20 },
-  /** A label in a part of the screen that does not scroll. */
+  /** A label in a header, a chip or a compact button. */
   toolbar: { fontFamily: 'Inter_600SemiBold', fontSize: 14, lineHeight: 20, maxScale: 1.4 },
   caption: { fontFamily: 'Inter_400Regular', fontSize: 13, lineHeight: 18 },
   badge: { fontFamily: 'Inter_700Bold', fontSize: 12, lineHeight: 16, maxScale: 1.3 },

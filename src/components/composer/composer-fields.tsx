@@ -9,6 +9,7 @@ import { TextField } from '@/components/ui/text-field';
 import { MAX_LENGTH } from '@/config/limits';
 import { useBuilding, useOwnProfile } from '@/hooks/me';
 import { usePostDraftStore, type PostDraft } from '@/state/draft-stores';
+import { useTheme } from '@/theme/theme';
 import { ComposerPhotos } from './composer-photos';
 import { EventFields } from './event-fields';
 import { PollFields } from './poll-fields';
@@ -37,6 +38,7 @@ export function KindChips() {
 export function ComposerFields() {
   const { t } = useTranslation();
   const { kind, text, event, poll } = usePostDraftStore();
+  const { isLargeText } = useTheme();
   const profile = useOwnProfile();
   const building = useBuilding();
   const helpOptions = (['helpRequest', 'helpOffer'] as const).map((value) => ({
@@ -48,6 +50,7 @@ export function ComposerFields() {
     <>
       <View accessible>
         <PersonSummary
+          isCompact={isLargeText}
           profile={profile}
           name={profile?.displayName ?? ''}
           details={t('composer.audience', { building: building?.name })}

@@ -1,5 +1,6 @@
 import { clsx } from 'clsx';
 import { useAsyncAction } from '@/hooks/use-async-action';
+import { useTheme } from '@/theme/theme';
 import { Icon, type IconName } from './icon';
 import { Spinner } from './spinner';
 import { Text } from './text';
@@ -42,6 +43,7 @@ export function Button({
   className,
 }: ButtonProps) {
   const { runAction, isRunning } = useAsyncAction(onPress);
+  const { isLargeText } = useTheme();
   const isBusy = isLoading || isRunning;
   const { background, color } = BUTTON_VARIANTS[isDisabled ? 'disabled' : variant];
   return (
@@ -61,7 +63,7 @@ export function Button({
       {isBusy ? (
         <Spinner color={color} />
       ) : (
-        icon && <Icon name={icon} color={color} size={isCompact ? 17 : 20} />
+        icon && !isLargeText && <Icon name={icon} color={color} size={isCompact ? 17 : 20} />
       )}
       <Text variant={isCompact ? 'toolbar' : 'button'} color={color} className="shrink text-center">
         {label}

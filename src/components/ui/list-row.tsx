@@ -60,9 +60,11 @@ export function RowContent({
 
 /** A row that cannot be pressed, as one screen reader stop. */
 export function StaticRow(content: Omit<RowContentProps, 'trailing'>) {
+  const { isLargeText } = useTheme();
   return (
     <View accessible>
-      <RowContent {...content} />
+      {/* Here leading shows a status, so it moves to the end instead of being omitted. */}
+      <RowContent {...content} trailing={isLargeText && content.leading} />
     </View>
   );
 }

@@ -19,6 +19,7 @@ export function SearchField(props: SearchFieldProps) {
       <Icon name="search" color="foreground-tertiary" size={20} />
       <Input
         {...props}
+        variant="search"
         placeholder={props.label}
         autoCapitalize="none"
         autoCorrect={false}

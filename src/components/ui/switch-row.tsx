@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import { MOTION_DURATION_MS } from '@/theme/theme';
+import { MOTION_DURATION_MS, useTheme } from '@/theme/theme';
 import { RowContent, type RowContentProps } from './list-row';
 import { Touchable } from './touchable';
 
@@ -14,6 +14,7 @@ interface SwitchRowProps extends Pick<RowContentProps, 'title' | 'subtitle' | 'i
 
 /** The whole row is the switch, which gives one large target and one screen reader stop. */
 export function SwitchRow({ value, onChange, ...content }: SwitchRowProps) {
+  const { isLargeText } = useTheme();
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [
       { translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: MOTION_DURATION_MS }) },
@@ -39,7 +40,8 @@ export function SwitchRow({ value, onChange, ...content }: SwitchRowProps) {
       aria-checked={value}
       onPress={() => onChange(!value)}
     >
-      <RowContent {...content} trailing={track} />
+      <RowContent {...content} trailing={!isLargeText && track} />
+      {isLargeText && <View className="px-4 pb-4">{track}</View>}
     </Touchable>
   );
 }
