@@ -42,10 +42,7 @@ test('an admin who steps down loses the admin screens', async ({
   building,
   resident,
   openPage,
-  allowedConsoleErrors,
 }) => {
-  // members:changed refetches the admin lists before GET /me has returned the new role.
-  allowedConsoleErrors.push(/status of 403/);
   await promoteResident(building.admin, resident.membershipId);
   const page = await openPage(building.admin, '/settings');
   await getButton(page, 'Building settings').click();

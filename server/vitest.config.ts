@@ -9,6 +9,7 @@ export default defineConfig({
     hookTimeout: 120_000,
     expect: { poll: { timeout: 10_000 } },
     restoreMocks: true,
+    maxWorkers: '100%',
     projects: [
       {
         extends: true,

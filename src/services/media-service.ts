@@ -23,8 +23,6 @@ export const mediaService = {
       method: 'post',
       url: '/media',
       data: formData,
-      // Android rejects the default content type that axios sets for a POST.
-      headers: { 'Content-Type': 'multipart/form-data' },
       timeout: UPLOAD_TIMEOUT_MS,
       onUploadProgress: (event) => onProgress?.(Math.min(event.progress ?? 0, 1)),
     });

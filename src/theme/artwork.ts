@@ -7,9 +7,9 @@ export const CARD_GRADIENT: GradientColors = ['#3F35A8', '#7145F0'];
 export const AVATAR_GRADIENTS: [GradientColors, ...GradientColors[]] = [
   ['#7F56F5', '#5230C4'],
   ['#C93F80', '#8E2459'],
-  ['#1F8577', '#125E55'],
+  ['#1F8476', '#125E55'],
   ['#BA5C1B', '#873F0E'],
-  ['#3574DB', '#2049A5'],
+  ['#3573DA', '#2049A5'],
 ];
 
 export const ILLUSTRATION_COLORS = {

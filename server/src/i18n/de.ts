@@ -176,7 +176,7 @@ export const de = {
       selfService:
         'In der App kannst du dein Profil berichtigen, deine Daten herunterladen und dein Konto löschen. Löschen kannst du es auch ohne die App: {{deletionUrl}}',
       requests:
-        'Du hast das Recht auf Auskunft, Berichtigung, Löschung, Datenübertragbarkeit, Einschränkung der Verarbeitung und Widerspruch. Schreib an {{operatorEmail}}. Du kannst dich auch bei deiner Datenschutzbehörde beschweren.',
+        'Du hast das Recht auf Auskunft, Berichtigung, Löschung, Datenübertragbarkeit, Einschränkung der Verarbeitung und Widerspruch. Schreib an {{operatorEmail}}. Du kannst dich auch bei deiner Datenschutz\u00ADbehörde beschweren.',
     },
   },
 };

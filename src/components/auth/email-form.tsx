@@ -8,7 +8,7 @@ import { requestSignInLink } from '@/lifecycle/sign-in';
 import { useOnboardingStore } from '@/state/onboarding-store';
 
 /** Catches typing mistakes early; the server applies the full rule. */
-const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
+const EMAIL_PATTERN = /^[^@]*[^\s@]@[^\s@]+\.[^\s@]+$/;
 
 export function EmailForm() {
   const { t } = useTranslation();
