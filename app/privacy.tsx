@@ -14,7 +14,7 @@ export default function PrivacyNoticeScreen() {
   return (
     <Screen>
       <StackHeader title={t('privacy.title')} />
-      <QueryContent query={query} skeleton={<CardsSkeleton />}>
+      <QueryContent query={query} skeleton={<CardsSkeleton hasAuthor={false} />}>
         {(notice) => (
           <ScrollContent>
             {notice.sections.map(({ title, paragraphs }) => (

@@ -57,7 +57,7 @@ export default function InfoEntryScreen() {
     <Screen>
       <StackHeader title={t(storedEntry ? 'info.edit' : 'info.add')} />
       <OfflineBanner message={t('offline.changes')} />
-      <QueryContent query={query} skeleton={<CardsSkeleton cardCount={1} />}>
+      <QueryContent query={query} skeleton={<CardsSkeleton cardCount={1} hasAuthor={false} />}>
         {() => <InfoEntryForm entry={storedEntry ?? { id: entryId, title: '', text: '' }} />}
       </QueryContent>
     </Screen>

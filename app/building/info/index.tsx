@@ -33,7 +33,11 @@ export default function BuildingInfoScreen() {
         )}
       </StackHeader>
       <OfflineBanner />
-      <QueryContent query={query} skeleton={<CardsSkeleton />} emptyState={emptyState}>
+      <QueryContent
+        query={query}
+        skeleton={<CardsSkeleton hasAuthor={false} />}
+        emptyState={emptyState}
+      >
         {(entries) => (
           <List
             data={entries}

@@ -52,6 +52,7 @@ export function MessageList({ rows, query, neighborName }: MessageListProps) {
             {/* In a short chat, FlashList puts the free space between the header and index 0. */}
             {index === 0 && !query.hasNextPage && <MessageSeparator trailingItem={item} />}
             <MessageRow row={item} neighborName={neighborName} />
+            {item.isLast && <View className="h-3" />}
           </>
         )}
         ItemSeparatorComponent={MessageSeparator}
@@ -61,7 +62,7 @@ export function MessageList({ rows, query, neighborName }: MessageListProps) {
             {firstRow && query.hasNextPage && <MessageSeparator trailingItem={firstRow} />}
           </>
         }
-        ListFooterComponent={<View className="h-3" />}
+
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"

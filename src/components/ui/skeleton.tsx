@@ -49,12 +49,18 @@ export function RowsSkeleton({ rowCount = 7 }: { rowCount?: number }) {
   );
 }
 
-export function CardsSkeleton({ cardCount = 4 }: { cardCount?: number }) {
+export function CardsSkeleton({
+  cardCount = 4,
+  hasAuthor = true,
+}: {
+  cardCount?: number;
+  hasAuthor?: boolean;
+}) {
   return (
     <Skeleton>
       {range(cardCount).map((index) => (
         <Card key={index}>
-          <SkeletonPerson />
+          {hasAuthor ? <SkeletonPerson /> : <SkeletonLine className="my-1 w-1/3" />}
           <SkeletonLine className="w-full" />
           <SkeletonLine className="w-11/12" />
           <SkeletonLine className="w-2/3" />
