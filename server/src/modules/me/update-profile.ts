@@ -5,7 +5,7 @@ import { requireRow } from '../../errors.js';
 import { listResidentIds } from '../directory/residents.js';
 import { attachPhotos, markPhotosDeleted } from '../media/attachments.js';
 import { purgeDeletedPhotos } from '../media/service.js';
-import { isOpenMembership, toProfileColumns } from '../memberships/records.js';
+import { findOpenMembership, toProfileColumns } from '../memberships/records.js';
 import type { Me, ProfileRequest } from './schemas.js';
 import { readMe } from './service.js';
 
@@ -27,8 +27,7 @@ export async function updateProfile(
       },
     );
     if (profile.avatarPath !== undefined) await replaceAvatar(trx, clock, profile.avatarPath);
-    const memberships = await trx.from('memberships').where({ user_id: userId });
-    const openMembership = memberships.find(isOpenMembership);
+    const openMembership = await findOpenMembership(trx.from('memberships'), userId);
     if (openMembership) {
       await trx.update(
         'memberships',

@@ -2,7 +2,7 @@ import { getTimestamp, type Clock } from '../../clock.js';
 import type { Context } from '../../context.js';
 import type { SystemTransaction } from '../../db/transaction.js';
 import { notifyAboutBuilding } from '../notifications/building-pushes.js';
-import { isOpenMembership } from './records.js';
+import { findOpenMembership } from './records.js';
 
 /** The users who must be told that a membership ended. */
 export interface Departure {
@@ -28,8 +28,7 @@ export async function endMembership(
   clock: Clock,
   userId: string,
 ): Promise<Departure | undefined> {
-  const memberships = await system.table('memberships').where({ user_id: userId });
-  const membership = memberships.find(isOpenMembership);
+  const membership = await findOpenMembership(system.table('memberships'), userId);
   if (!membership) return undefined;
 
   const { id, building_id: buildingId } = membership;

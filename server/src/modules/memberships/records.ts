@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { MembershipRow } from '../../db/rows.js';
-import type { SystemTransaction } from '../../db/transaction.js';
+import type { Query, SystemTransaction } from '../../db/transaction.js';
 import { ApiError } from '../../errors.js';
 import { foldText, foldWords } from '../../search-text.js';
 import type { Membership } from './schemas.js';
@@ -12,6 +12,15 @@ type NewMembership = Pick<
 
 export function isOpenMembership({ status }: MembershipRow): boolean {
   return status === 'pending' || status === 'approved';
+}
+
+/** memberships is a query on the table or on its policy view. */
+export async function findOpenMembership(
+  memberships: Query<MembershipRow>,
+  userId: string,
+): Promise<MembershipRow | undefined> {
+  const rows = await memberships.where({ user_id: userId });
+  return rows.find(isOpenMembership);
 }
 
 /** Returns the membership columns that derive from the user's profile. */
@@ -33,8 +42,7 @@ export async function insertMembership(
   if (!user?.display_name || !user.apartment_label) {
     throw new ApiError('profile_required', 'displayName and apartmentLabel must be saved first');
   }
-  const memberships = await system.table('memberships').where({ user_id: userId });
-  if (memberships.some(isOpenMembership)) {
+  if (await findOpenMembership(system.table('memberships'), userId)) {
     throw new ApiError('membership_exists', 'The user has a pending or approved membership');
   }
 
