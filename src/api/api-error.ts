@@ -27,6 +27,11 @@ export function isTransientError(error: unknown): boolean {
   );
 }
 
+/** Tells whether queued work must be kept: it also outlives the login session that it failed in. */
+export function shouldResend(error: unknown): boolean {
+  return isTransientError(error) || hasErrorCode(error, 'unauthenticated');
+}
+
 export function getErrorCode(error: unknown): ClientErrorCode {
   return error instanceof ApiError ? error.code : 'internal_error';
 }

@@ -1,10 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import {
-  getErrorCode,
-  getRetryAfterSeconds,
-  hasErrorCode,
-  isTransientError,
-} from '@/api/api-error';
+import { getErrorCode, getRetryAfterSeconds, shouldResend } from '@/api/api-error';
 import { isSocketConnected } from '@/api/socket-client';
 import {
   appendQueuedMessage,
@@ -69,7 +64,7 @@ async function flushConversation(conversationId: string): Promise<void> {
     await deliverMessage(message);
     retryDelayMs = MIN_RETRY_DELAY_MS;
   } catch (error) {
-    if (isTransientError(error) || hasErrorCode(error, 'unauthenticated')) {
+    if (shouldResend(error)) {
       scheduleRetry(error);
       return;
     }

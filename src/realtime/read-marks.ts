@@ -1,5 +1,5 @@
 import { omit } from 'es-toolkit';
-import { hasErrorCode, isTransientError } from '@/api/api-error';
+import { shouldResend } from '@/api/api-error';
 import { cacheReadReceipt } from '@/hooks/conversations';
 import { conversationService } from '@/services/conversation-service';
 import { useReadMarkStore } from '@/state/read-mark-store';
@@ -25,7 +25,7 @@ async function sendReadMark(conversationId: string, sequence: number): Promise<v
   try {
     await conversationService.sendReadMark({ conversationId, sequence });
   } catch (error) {
-    if (isTransientError(error) || hasErrorCode(error, 'unauthenticated')) return;
+    if (shouldResend(error)) return;
   }
   const readMarks = useReadMarkStore.getState();
   if (readMarks[conversationId] === sequence)
