@@ -1,3 +1,4 @@
+import type { Message } from '@/api/schema';
 import { t } from '@/i18n/i18n';
 import type { ChatMessage } from './chat-rows';
 
@@ -8,4 +9,8 @@ export function getMessagePreview({
 }: Pick<ChatMessage, 'text' | 'isDeleted'>): string {
   if (isDeleted) return t('chat.deleted');
   return text ? text.replace(/\s+/g, ' ') : t('photos.photo');
+}
+
+export function getStoredMessagePreview({ text, deletedAt }: Message): string {
+  return getMessagePreview({ text, isDeleted: deletedAt !== null });
 }

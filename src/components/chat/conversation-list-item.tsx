@@ -15,7 +15,7 @@ import { useMessageQueueStore } from '@/state/message-queue-store';
 import { useUserId } from '@/state/session-store';
 import { useTheme } from '@/theme/theme';
 import { formatListTime } from '@/utils/dates';
-import { getMessagePreview } from '@/utils/message-preview';
+import { getStoredMessagePreview } from '@/utils/message-preview';
 import { getPersonName, getProfile } from '@/utils/people';
 import { joinLabels } from '@/utils/text';
 
@@ -42,10 +42,7 @@ export const ConversationListItem = memo(function ConversationListItem({
 
   const name = getPersonName(neighbor);
   const time = formatListTime(lastMessage.createdAt, now);
-  const text = getMessagePreview({
-    text: lastMessage.text,
-    isDeleted: lastMessage.deletedAt !== null,
-  });
+  const text = getStoredMessagePreview(lastMessage);
   const preview = lastMessage.senderId === userId ? t('conversations.ownPreview', { text }) : text;
 
   return (

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { useQuotedMessage } from '@/hooks/messages';
 import { useUserId } from '@/state/session-store';
-import { getMessagePreview } from '@/utils/message-preview';
+import { getStoredMessagePreview } from '@/utils/message-preview';
 
 interface MessageQuoteProps {
   conversationId: string;
@@ -41,9 +41,7 @@ export function MessageQuote({
           color={isOnPrimary ? 'on-primary' : 'foreground-secondary'}
           numberOfLines={1}
         >
-          {message
-            ? getMessagePreview({ text: message.text, isDeleted: message.deletedAt !== null })
-            : t('chat.earlierMessage')}
+          {message ? getStoredMessagePreview(message) : t('chat.earlierMessage')}
         </Text>
       </View>
     </View>

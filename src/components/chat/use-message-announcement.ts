@@ -4,7 +4,7 @@ import { AccessibilityInfo } from 'react-native';
 import type { Conversation } from '@/api/schema';
 import { useIsForeground } from '@/hooks/use-is-foreground';
 import { getUserId } from '@/state/session-store';
-import { getMessagePreview } from '@/utils/message-preview';
+import { getStoredMessagePreview } from '@/utils/message-preview';
 import { getPersonName } from '@/utils/people';
 import { joinLabels } from '@/utils/text';
 
@@ -19,8 +19,7 @@ export function useMessageAnnouncement({ lastMessage, neighbor }: Conversation):
     knownSequenceRef.current = lastMessage.sequence;
     if (!isFocused || !isForeground || lastMessage.senderId === getUserId()) return;
 
-    const { text, deletedAt } = lastMessage;
-    const preview = getMessagePreview({ text, isDeleted: deletedAt !== null });
+    const preview = getStoredMessagePreview(lastMessage);
     AccessibilityInfo.announceForAccessibility(joinLabels(getPersonName(neighbor), preview));
   }, [lastMessage, neighbor, isFocused, isForeground]);
 }
