@@ -72,11 +72,8 @@ export function showAccountMenu(user: User): void {
       icon: 'download',
       title: t('account.export'),
       trailing: <DownloadSpinner />,
-      onPress() {
-        // A selection closes the menu, which must stay open to show the progress.
-        showAccountMenu(user);
-        return downloadData();
-      },
+      keepsMenuOpen: true,
+      onPress: downloadData,
     },
     {
       icon: 'shield-checkmark',

@@ -9,10 +9,12 @@ import { ListRow, type RowContentProps } from './list-row';
 
 export interface MenuItem extends RowContentProps {
   onPress: () => unknown;
+  /** For an item that shows its progress in the menu. */
+  keepsMenuOpen?: boolean;
 }
 
 async function selectMenuItem(item: MenuItem): Promise<void> {
-  closeSheet();
+  if (!item.keepsMenuOpen) closeSheet();
   try {
     await item.onPress();
   } catch (error) {
