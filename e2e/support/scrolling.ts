@@ -17,7 +17,8 @@ export async function scrollUntilVisible(
   await page.locator('body').hover();
   await expect(async () => {
     await onStep?.();
-    await page.mouse.wheel(0, SCROLL_STEP[direction]);
+    // The assertion below can time out under load; another step would then scroll past target.
+    if (!(await isInViewport(target))) await page.mouse.wheel(0, SCROLL_STEP[direction]);
     await expect(target).toBeInViewport({ timeout: 100 });
   }).toPass(POLLING);
   await onStep?.();
@@ -43,4 +44,17 @@ export async function pausePagingRequests(page: Page) {
     await route.continue();
   });
   return resumeRequests;
+}
+
+function isInViewport(target: Locator): Promise<boolean> {
+  return target.evaluateAll(([element]) => {
+    if (!element) return false;
+    return new Promise<boolean>((resolve) => {
+      const observer = new IntersectionObserver(([entry]) => {
+        observer.disconnect();
+        resolve((entry?.intersectionRatio ?? 0) > 0);
+      });
+      observer.observe(element);
+    });
+  });
 }
